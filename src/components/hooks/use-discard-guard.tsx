@@ -1,0 +1,39 @@
+import { type Href, router, useNavigation } from 'expo-router'
+import { usePreventRemove } from 'expo-router/react-navigation'
+import { useMemo, useRef } from 'react'
+
+import { leaveScreen } from '../layout/stack-screen'
+import { DiscardSheet } from '../sheets/discard-sheet'
+import { useOpenSheet } from '../sheets/sheet-provider'
+
+export interface FormExit {
+  /** Leaves the form without the discard question: to `nextRoute`, or else back. */
+  leave: (nextRoute?: Href) => void
+  hasLeft: () => boolean
+}
+
+export function useFormExit(): FormExit {
+  const hasLeftRef = useRef(false)
+  return useMemo(
+    () => ({
+      leave(nextRoute) {
+        hasLeftRef.current = true
+        if (nextRoute) router.replace(nextRoute)
+        else leaveScreen()
+      },
+      hasLeft: () => hasLeftRef.current,
+    }),
+    [],
+  )
+}
+
+/** Asks before Back, the swipe or the close button discards a changed form. */
+export function useDiscardGuard(hasChanges: boolean, exit: FormExit): void {
+  const navigation = useNavigation()
+  const openSheet = useOpenSheet()
+  usePreventRemove(hasChanges, ({ data }) => {
+    const continueNavigation = (): void => navigation.dispatch(data.action)
+    if (exit.hasLeft()) continueNavigation()
+    else openSheet(<DiscardSheet onDiscard={continueNavigation} />)
+  })
+}

@@ -1,0 +1,72 @@
+import type { PropsWithChildren, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { sumBy } from '@/lib/collections'
+import { getInitials, normalizeText } from '@/lib/text'
+import { getAccentByIndex, getTint, RADIUS } from '@/lib/theme'
+
+import { useTheme } from '../theme/appearance'
+import { Icon, type IconName } from './icon'
+import { Text } from './text'
+
+const DEFAULT_SIZE = 40
+
+export function Circle({
+  size,
+  color,
+  children,
+}: PropsWithChildren<{ size: number; color: string }>): ReactNode {
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor: color }]}
+    >
+      {children}
+    </View>
+  )
+}
+
+interface IconCircleProps {
+  icon: IconName
+  /** A book or category colour. Without one, the circle takes the primary colour. */
+  accent?: string
+  size?: number
+  isFilled?: boolean
+}
+
+export function IconCircle({
+  icon,
+  accent,
+  size = DEFAULT_SIZE,
+  isFilled = false,
+}: IconCircleProps): ReactNode {
+  const { colors, getAccent } = useTheme()
+  const color = accent ? getAccent(accent) : colors.primary
+  return (
+    <Circle size={size} color={isFilled ? color : getTint(color)}>
+      <Icon
+        name={icon}
+        size={size / 2}
+        color={isFilled ? 'surface' : 'primary'}
+        accent={isFilled ? undefined : accent}
+      />
+    </Circle>
+  )
+}
+
+/** Initials on a colour that is derived from the name, so a party looks the same everywhere. */
+export function Avatar({ name }: { name: string }): ReactNode {
+  const { getAccent } = useTheme()
+  const colorIndex = sumBy([...normalizeText(name)], (character) => character.charCodeAt(0))
+  return (
+    <Circle size={DEFAULT_SIZE} color={getTint(getAccent(getAccentByIndex(colorIndex)))}>
+      <Text variant="caption" weight="semibold" allowFontScaling={false}>
+        {getInitials(name)}
+      </Text>
+    </Circle>
+  )
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+})

@@ -1,0 +1,6 @@
+export * from './books'
+export * from './budgets'
+export * from './dues'
+export * from './entries'
+export * from './invoices'
+export * from './settings'
