@@ -1,0 +1,19 @@
+import * as z from 'zod'
+
+import { ENTRY_TYPES } from '@/db/schema'
+import { dateSchema } from '@/lib/validation'
+
+export const entryFilterSchema = z.object({
+  range: z.object({ startDate: dateSchema, endDate: dateSchema }).nullable(),
+  type: z.enum(ENTRY_TYPES).nullable(),
+  categoryId: z.string().nullable(),
+})
+
+/** Null leaves a field unfiltered. Search text is not part of it, because this is stored unencrypted. */
+export type EntryFilter = z.infer<typeof entryFilterSchema>
+
+export const EMPTY_FILTER: EntryFilter = { range: null, type: null, categoryId: null }
+
+export function isFilterActive({ range, type, categoryId }: EntryFilter): boolean {
+  return range !== null || type !== null || categoryId !== null
+}
