@@ -1,0 +1,61 @@
+import { isSupportedDate, type LocalDate } from '@/lib/dates'
+
+export type DateOrder = 'dayFirst' | 'monthFirst'
+
+const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(' ')
+const MAX_DATE_TEXT_LENGTH = 60
+const TWO_DIGIT_YEAR_PIVOT = 70
+
+// A time of day with all that follows it, a leading weekday, and the suffix of an ordinal.
+const TIME_PATTERN = /[\st]\d{1,2}:\d{2}.*$/
+const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/
+const ORDINAL_PATTERN = /(\d)(st|nd|rd|th)\b/
+
+function splitDate(text: string): string[] {
+  const dateText = text
+    .slice(0, MAX_DATE_TEXT_LENGTH)
+    .toLowerCase()
+    .replace(TIME_PATTERN, '')
+    .replace(WEEKDAY_PATTERN, '')
+    .replace(ORDINAL_PATTERN, '$1')
+    .replace(/^(\d{4})(\d{2})(\d{2})$/, '$1-$2-$3')
+  return dateText.match(/\d+|[a-z]+/g) ?? []
+}
+
+function findMonthNumber(name: string): number {
+  return name.length < 3 ? 0 : MONTH_NAMES.findIndex((monthName) => monthName.startsWith(name)) + 1
+}
+
+function composeDate(year: string, month: string, day: string): LocalDate | null {
+  const century = Number(year) < TWO_DIGIT_YEAR_PIVOT ? '20' : '19'
+  const monthDigits = String(findMonthNumber(month) || month)
+  const date = `${year.length === 2 ? century + year : year}-${monthDigits.padStart(2, '0')}-${day.padStart(2, '0')}`
+  return isSupportedDate(date) ? date : null
+}
+
+/** Parses a date in figures or with an English month name. `order` decides only what is ambiguous. */
+export function parseDateCell(text: string, order: DateOrder): LocalDate | null {
+  const [first, second, third, ...otherParts] = splitDate(text)
+  if (!first || !second || !third || otherParts.length > 0) return null
+  if (/^\d{4}$/.test(first)) return composeDate(first, second, third)
+  const isMonthFirst =
+    findMonthNumber(first) > 0 || (order === 'monthFirst' && findMonthNumber(second) === 0)
+  return isMonthFirst ? composeDate(third, first, second) : composeDate(third, second, first)
+}
+
+/**
+ * Parses every distinct text with one order for the whole file: day first, unless more of the
+ * texts are valid dates when read month first.
+ */
+export function parseDateColumn(texts: string[]): Map<string, LocalDate> {
+  const distinctTexts = [...new Set(texts)]
+  function parseAll(order: DateOrder): Map<string, LocalDate> {
+    const pairs = distinctTexts.map((text) => [text, parseDateCell(text, order)] as const)
+    return new Map(pairs.filter((pair): pair is [string, LocalDate] => pair[1] !== null))
+  }
+  const dayFirstDates = parseAll('dayFirst')
+  if (dayFirstDates.size === distinctTexts.length) return dayFirstDates
+  const monthFirstDates = parseAll('monthFirst')
+  return monthFirstDates.size > dayFirstDates.size ? monthFirstDates : dayFirstDates
+}
