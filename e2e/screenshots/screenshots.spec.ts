@@ -1,0 +1,94 @@
+import { expect, type Page, test } from '@playwright/test'
+
+import { i18n } from '@/lib/i18n'
+
+import { AppDriver } from '../app-driver'
+import { BOOK_TOURS } from './book-tours'
+import { SETTINGS_TOURS } from './settings-tours'
+import { TRADE_TOURS } from './trade-tours'
+
+const PHONES = {
+  large: { viewport: { width: 390, height: 844 }, insets: { top: 44, bottom: 24 } },
+  small: { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 0 } },
+}
+
+const VARIANTS = [
+  { name: 'light', phone: PHONES.large, colorScheme: 'light', language: 'en', fontScale: 1 },
+  { name: 'dark', phone: PHONES.large, colorScheme: 'dark', language: 'en', fontScale: 1 },
+  { name: 'hindi', phone: PHONES.large, colorScheme: 'light', language: 'hi', fontScale: 1 },
+  { name: 'small', phone: PHONES.small, colorScheme: 'light', language: 'en', fontScale: 1 },
+  {
+    name: 'small-dark-hindi',
+    phone: PHONES.small,
+    colorScheme: 'dark',
+    language: 'hi',
+    fontScale: 1,
+  },
+  {
+    name: 'small-large-text',
+    phone: PHONES.small,
+    colorScheme: 'light',
+    language: 'en',
+    fontScale: 1.5,
+  },
+] as const
+
+const SETTLE_MS = 400
+
+/**
+ * The browser has no system font scale, so this enlarges each text as a phone would. It reads
+ * `allowFontScaling` and `maxFontSizeMultiplier` from the React element that drew the text.
+ */
+function applyFontScale(page: Page, fontScale: number) {
+  return page.evaluate((scale) => {
+    for (const element of document.querySelectorAll<HTMLElement>(
+      '.phone [dir]:not([data-scaled])',
+    )) {
+      let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1]
+      while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return
+      if (!fiber || fiber.memoizedProps.allowFontScaling === false) continue
+      const factor = Math.min(scale, fiber.memoizedProps.maxFontSizeMultiplier)
+      const { fontSize, lineHeight } = getComputedStyle(element)
+      element.style.fontSize = `${parseFloat(fontSize) * factor}px`
+      element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`
+      element.dataset.scaled = 'true'
+    }
+  }, fontScale)
+}
+
+for (const { name, phone, colorScheme, language, fontScale } of VARIANTS) {
+  test.describe(`[${name}]`, () => {
+    test.use({
+      viewport: phone.viewport,
+      colorScheme,
+      locale: `${language}-IN`,
+      deviceScaleFactor: 2,
+    })
+
+    for (const [tourName, runTour] of Object.entries({
+      ...BOOK_TOURS,
+      ...TRADE_TOURS,
+      ...SETTINGS_TOURS,
+    })) {
+      test(tourName, async ({ page, context }) => {
+        const session = await context.newCDPSession(page)
+        await session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets })
+        let screenshotCount = 0
+
+        async function captureScreen(screenName: string) {
+          await page.waitForTimeout(SETTLE_MS)
+          if (fontScale !== 1) await applyFontScale(page, fontScale)
+          const position = String(++screenshotCount).padStart(2, '0')
+          await page.screenshot({
+            path: `screenshots/${name}/${tourName}-${position}-${screenName}.png`,
+            style: '.panel-tab { display: none }',
+          })
+          // An unresolved interpolation or a failed calculation must not reach any screen.
+          await expect(page.locator('.phone')).not.toContainText(/\{\{|undefined|NaN/)
+        }
+
+        await runTour({ app: new AppDriver(page), t: i18n.getFixedT(language), captureScreen })
+      })
+    }
+  })
+}

@@ -1,0 +1,1 @@
+export { DayBookScreen as default } from '@/features/entries/components/day-book-screen'

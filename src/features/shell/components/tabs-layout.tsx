@@ -1,0 +1,82 @@
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs'
+import { StatusBar } from 'expo-status-bar'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { createThemedStyles } from '@/components/theme/appearance'
+import { Icon } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
+import { Touchable } from '@/components/ui/touchable'
+import { SPACE } from '@/lib/theme'
+
+const TABS = [
+  { routeName: 'index', labelKey: 'dayBook', icon: 'book' },
+  { routeName: 'reports', labelKey: 'reports', icon: 'pie-chart' },
+  { routeName: 'budgets', labelKey: 'budgets', icon: 'speedometer' },
+  { routeName: 'invoices', labelKey: 'invoices', icon: 'receipt' },
+  { routeName: 'more', labelKey: 'more', icon: 'grid' },
+] as const
+
+export function TabsLayout(): ReactNode {
+  return (
+    <>
+      <StatusBar style="light" />
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+      >
+        {TABS.map(({ routeName }) => (
+          <Tabs.Screen key={routeName} name={routeName} />
+        ))}
+      </Tabs>
+    </>
+  )
+}
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ routeName, labelKey, icon }) => {
+        const isSelected = state.routes[state.index]?.name === routeName
+        const color = isSelected ? 'primary' : 'textSecondary'
+        return (
+          <Touchable
+            key={routeName}
+            role="tab"
+            aria-selected={isSelected}
+            style={styles.tab}
+            onPress={() => navigation.navigate(routeName)}
+          >
+            <View collapsable={false} style={[styles.pill, isSelected && styles.selectedPill]}>
+              <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
+            </View>
+            <Text
+              variant="micro"
+              weight={isSelected ? 'semibold' : 'medium'}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
+              {t(`shell.tabs.${labelKey}`)}
+            </Text>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
+  pill: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 15 },
+  selectedPill: { backgroundColor: colors.primaryContainer },
+}))
