@@ -40,7 +40,10 @@ module.exports = defineConfig([
   { ignores: ['**/.expo', 'android', 'ios', 'build', 'dev/dist', 'screenshots', 'test-results'] },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: {
+      'import/resolver': { typescript: true },
+      'import/internal-regex': '^@(dev|test)?/',
+    },
     rules: {
       'import/order': [
         'error',

@@ -6,6 +6,7 @@ export default defineConfig({
   resolve: {
     alias: {
       '@': fileURLToPath(new URL('src', import.meta.url)),
+      '@dev': fileURLToPath(new URL('dev', import.meta.url)),
       '@test': fileURLToPath(new URL('test', import.meta.url)),
     },
   },
@@ -14,6 +15,8 @@ export default defineConfig({
     setupFiles: ['test/vitest-setup.ts'],
     env: { TZ: 'Asia/Kolkata' },
     unstubEnvs: true,
+    // Lets a test give this library the build of fflate that the phone bundles.
+    server: { deps: { inline: ['read-excel-file'] } },
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

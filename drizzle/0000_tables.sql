@@ -64,6 +64,7 @@ CREATE TABLE `dues` (
 	`party_key` text NOT NULL,
 	`contact` text NOT NULL,
 	`note` text NOT NULL,
+	`search_text` text NOT NULL,
 	`amount_minor` integer NOT NULL,
 	`paid_minor` integer DEFAULT 0 NOT NULL,
 	`date` text NOT NULL,

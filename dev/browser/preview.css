@@ -22,6 +22,13 @@
   overflow: clip;
   background: #0d244f;
 }
+/* react-native-web ignores `thumbColor` while a switch is on. */
+.phone div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}
+.phone input {
+  text-overflow: ellipsis;
+}
 .phone-status {
   margin: auto;
   color: #fff;

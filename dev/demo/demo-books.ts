@@ -59,9 +59,8 @@ export function createDemoBooks(today: LocalDate): BookSeed[] {
       entries: generateDemoEntries(SHOP_PATTERNS, today),
       budgets: {
         Purchases: 95_000_00,
-        Rent: 12_000_00,
-        Food: 4000_00,
-        Transport: 1500_00,
+        Food: 3000_00,
+        Transport: 1000_00,
         Bills: 2000_00,
       },
       dues: SHOP_DUES,

@@ -27,9 +27,9 @@ export const SHOP_PATTERNS: EntryPattern[] = [
   { category: 'Bills', notes: ['Electricity'], rupees: [1400, 1950], monthDay: 18 },
   { category: 'Food', notes: ['Tea and snacks', 'Staff lunch', 'चाय-नाश्ता'], rupees: [120, 420], dailyPercent: 75 },
   { category: 'Transport', notes: ['Tempo from the mandi', 'Home deliveries'], rupees: [250, 700], dailyPercent: 45 },
-  { category: 'Purchases', notes: ['Rice, 50 kg', 'Cooking oil, 2 tins', 'Dairy', 'Atta and dal'], rupees: [2200, 6800], dailyPercent: 70 },
+  { category: 'Purchases', notes: ['Rice, 50 kg', 'Cooking oil, 2 tins', 'Dairy', 'Atta and dal'], rupees: [2600, 7600], dailyPercent: 70 },
   { type: 'income', category: 'Fees', notes: ['Recharge commission'], rupees: [900, 1600], monthDay: 3 },
-  { type: 'income', category: 'Sales', notes: ['Counter sales'], tags: ['upi', 'cash'], rupees: [2400, 8400], dailyPercent: 100 },
+  { type: 'income', category: 'Sales', notes: ['Counter sales'], tags: ['upi', 'cash'], rupees: [3600, 9400], dailyPercent: 100 },
 ]
 
 // prettier-ignore

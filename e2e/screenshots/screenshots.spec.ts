@@ -1,6 +1,7 @@
 import { expect, type Page, test } from '@playwright/test'
 
 import { i18n } from '@/lib/i18n'
+import { MAX_CONTROL_FONT_SCALE } from '@/lib/theme'
 
 import { AppDriver } from '../app-driver'
 import { BOOK_TOURS } from './book-tours'
@@ -35,25 +36,30 @@ const VARIANTS = [
 
 const SETTLE_MS = 400
 
-/**
- * The browser has no system font scale, so this enlarges each text as a phone would. It reads
- * `allowFontScaling` and `maxFontSizeMultiplier` from the React element that drew the text.
- */
+// Icons, initials and fitted figures keep their size; buttons, tiles and tabs grow only a little.
+const UNSCALED_SELECTOR =
+  '[style*="ionicons"], [aria-hidden] > [dir], [data-testid="fitted-text"], [data-scaled]'
+const CONTROL_SELECTOR =
+  '[role="tab"] > *, button[aria-label] > *, [aria-label] > [dir]:not([dir] + *, :first-child)'
+
+/** The browser has no system font scale, so this enlarges the drawn text roughly as a phone would. */
 function applyFontScale(page: Page, fontScale: number) {
-  return page.evaluate((scale) => {
-    for (const element of document.querySelectorAll<HTMLElement>(
-      '.phone [dir]:not([data-scaled])',
-    )) {
-      let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1]
-      while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return
-      if (!fiber || fiber.memoizedProps.allowFontScaling === false) continue
-      const factor = Math.min(scale, fiber.memoizedProps.maxFontSizeMultiplier)
-      const { fontSize, lineHeight } = getComputedStyle(element)
-      element.style.fontSize = `${parseFloat(fontSize) * factor}px`
-      element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`
-      element.dataset.scaled = 'true'
-    }
-  }, fontScale)
+  return page.locator(`.phone [dir]:not(${UNSCALED_SELECTOR})`).evaluateAll(
+    (elements, { textScale, controlScale, controlSelector }) => {
+      for (const element of elements) {
+        const scale = element.matches(controlSelector) ? controlScale : textScale
+        const { fontSize, lineHeight } = getComputedStyle(element)
+        element.style.fontSize = `${parseFloat(fontSize) * scale}px`
+        element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`
+        element.dataset.scaled = 'true'
+      }
+    },
+    {
+      textScale: fontScale,
+      controlScale: MAX_CONTROL_FONT_SCALE,
+      controlSelector: CONTROL_SELECTOR,
+    },
+  )
 }
 
 for (const { name, phone, colorScheme, language, fontScale } of VARIANTS) {

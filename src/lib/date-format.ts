@@ -25,7 +25,10 @@ export function formatDate(
   language: Language,
   style: DateStyle = 'dayMonthYear',
 ): string {
-  return format(toLocalNoon(date), DATE_PATTERNS[style], { locale: DATE_LOCALES[language] })
+  // Hindi readers do not use abbreviated month names, so only the chart axis style has them.
+  const hasFullMonth = language === 'hi' && style !== 'month'
+  const pattern = hasFullMonth ? DATE_PATTERNS[style].replace(/M+/, 'MMMM') : DATE_PATTERNS[style]
+  return format(toLocalNoon(date), pattern, { locale: DATE_LOCALES[language] })
 }
 
 /** Formats with the year only when `date` is not in the year of `today`. */

@@ -105,8 +105,6 @@ export const THEMES: Record<Theme['scheme'], Theme> = {
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
 export const RADIUS = { control: 12, card: 16, page: 20, sheet: 28, pill: 999 }
 export const TOUCH_TARGET = 48
-/** Below this window height, screens with a keypad use their compact layout. */
-export const SHORT_SCREEN_HEIGHT = 790
 export const MOTION_MS = { exit: 160, enter: 220 }
 
 export const SHADOWS = {
@@ -130,3 +128,5 @@ export type TextVariant = keyof typeof TYPE_SCALE
 
 /** The largest system font scale that layouts are designed for. */
 export const MAX_FONT_SCALE = 1.6
+/** The limit for labels that share a row of fixed width: buttons, keys, tiles and tabs. */
+export const MAX_CONTROL_FONT_SCALE = 1.2

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native'
 import { getErrorCode } from '@/lib/app-error'
 import { SPACE } from '@/lib/theme'
 
+import { useIsShortScreen } from '../hooks/use-is-short-screen'
 import { Column } from '../layout/flex'
 import { useTheme } from '../theme/appearance'
 import { Button } from '../ui/button'
@@ -30,11 +31,12 @@ export function EmptyState({
 }: EmptyStateProps): ReactNode {
   const { colors } = useTheme()
   const { background, foreground } = TONES[tone]
+  const iconSize = useIsShortScreen() ? 28 : 44
   return (
     <Column gap="lg" style={styles.container}>
-      <Circle size={128} color={`${colors[background]}73`}>
-        <Circle size={98} color={colors[background]}>
-          <Icon name={icon} size={44} color={foreground} />
+      <Circle size={iconSize * 3} color={`${colors[background]}73`}>
+        <Circle size={iconSize * 2.25} color={colors[background]}>
+          <Icon name={icon} size={iconSize} color={foreground} />
         </Circle>
       </Circle>
       <Column gap="sm" style={styles.copy}>

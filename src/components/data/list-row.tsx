@@ -68,6 +68,7 @@ export function ListRow({
       </View>
       {trailing}
       {isSelected && <Icon name="checkmark-circle" size={22} color="primary" />}
+      {isSelected === false && <Icon name="ellipse-outline" size={22} color="outline" />}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
   )

@@ -54,7 +54,7 @@ export const useFieldStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACE.md,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: RADIUS.control,

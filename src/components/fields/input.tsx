@@ -19,6 +19,8 @@ export function Input({
       keyboardAppearance={theme.scheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       autoComplete="off"
+      // Android otherwise wraps a long placeholder.
+      numberOfLines={inputProps.multiline ? undefined : 1}
       {...inputProps}
       style={[
         styles.input,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 
-import { type ColorName, RADIUS, SPACE, TOUCH_TARGET } from '@/lib/theme'
+import { type ColorName, MAX_CONTROL_FONT_SCALE, RADIUS, SPACE, TOUCH_TARGET } from '@/lib/theme'
 
 import { useTheme } from '../theme/appearance'
 import { Icon, type IconName } from './icon'
@@ -70,6 +70,7 @@ export function Button({
         weight="semibold"
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.label}
       >
         {label}
@@ -91,6 +92,6 @@ const styles = StyleSheet.create({
   },
   plain: { minHeight: TOUCH_TARGET, paddingHorizontal: SPACE.xs, gap: 6 },
   compact: { minHeight: COMPACT_HEIGHT },
-  flexible: { flex: 1, paddingHorizontal: SPACE.sm },
+  flexible: { flex: 1, alignSelf: 'stretch', paddingHorizontal: SPACE.sm },
   label: { flexShrink: 1 },
 })

@@ -42,8 +42,9 @@ export function IconCircle({
 }: IconCircleProps): ReactNode {
   const { colors, getAccent } = useTheme()
   const color = accent ? getAccent(accent) : colors.primary
+  const tint = accent ? getTint(color) : colors.primaryContainer
   return (
-    <Circle size={size} color={isFilled ? color : getTint(color)}>
+    <Circle size={size} color={isFilled ? color : tint}>
       <Icon
         name={icon}
         size={size / 2}
@@ -58,9 +59,10 @@ export function IconCircle({
 export function Avatar({ name }: { name: string }): ReactNode {
   const { getAccent } = useTheme()
   const colorIndex = sumBy([...normalizeText(name)], (character) => character.charCodeAt(0))
+  const color = getAccent(getAccentByIndex(colorIndex))
   return (
-    <Circle size={DEFAULT_SIZE} color={getTint(getAccent(getAccentByIndex(colorIndex)))}>
-      <Text variant="caption" weight="semibold" allowFontScaling={false}>
+    <Circle size={DEFAULT_SIZE} color={getTint(color)}>
+      <Text weight="semibold" allowFontScaling={false} style={{ color }}>
         {getInitials(name)}
       </Text>
     </Circle>

@@ -74,7 +74,7 @@ export default function RangeCalendar({
           onPress={() => setMonth(shiftMonth(month, -1))}
         />
         <Text weight="semibold" align="center" style={styles.flexible}>
-          {formatMonth(month, language)}
+          {formatMonth(month, language, 'monthYear')}
         </Text>
         <IconButton
           icon="chevron-forward"

@@ -23,6 +23,8 @@ export const dues = sqliteTable(
     partyKey: text('party_key').notNull(),
     contact: text('contact').notNull(),
     note: text('note').notNull(),
+    /** The party, contact and note, normalized for search. */
+    searchText: text('search_text').notNull(),
     amountMinor: integer('amount_minor').notNull(),
     /** Maintained by the two triggers on `due_payments`. */
     paidMinor: integer('paid_minor').notNull().default(0),

@@ -42,7 +42,7 @@ export async function countRows(reader: Reader, tables: SQLiteTable[]): Promise<
 
 /** Reads every page, which also verifies SQLCipher's authentication code on each. */
 export async function passesIntegrityCheck(reader: Reader): Promise<boolean> {
-  const [row] = await reader.values(sql`PRAGMA quick_check`)
+  const [row] = await reader.values(sql`PRAGMA quick_check(1)`)
   return row?.[0] === 'ok'
 }
 

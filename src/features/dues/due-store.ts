@@ -87,12 +87,7 @@ export async function listDuePage(
   cursor: Cursor | null,
 ): Promise<Page<Due>> {
   const keyset = createKeyset(dues.dueDate, getRowId(dues), status === 'open' ? 'asc' : 'desc')
-  const searchedTexts = [
-    dues.partyKey,
-    sql`lower(${dues.note})`,
-    sql`lower(${dues.contact})`,
-    sql`lower(${invoices.number})`,
-  ]
+  const searchedTexts = [dues.searchText, sql`lower(${invoices.number})`]
   const condition = and(
     eq(dues.bookId, bookId),
     eq(dues.direction, direction),
@@ -132,20 +127,22 @@ export async function sumDues(
   return requireRecord(totals, bookId)
 }
 
-/** Lists the parties whose name contains `text`, each as in its latest due, the most recent first. */
+/** Lists the parties whose name contains `text`, each with its latest contact, the most recent first. */
 export function listPartySuggestions(
   reader: Reader,
   bookId: string,
   text: string,
 ): Promise<PartySuggestion[]> {
-  // With a single max(), SQLite takes the other columns from the row that holds the maximum.
-  const latestSequence = max(getRowId(dues))
+  const latestContact = sql<string>`coalesce((
+    select contact from dues as other
+    where (other.book_id, other.party_key) = (dues.book_id, dues.party_key) and contact != ''
+    order by other.rowid desc limit 1), '')`
   return reader
-    .select({ party: dues.party, contact: dues.contact, latestSequence })
+    .select({ party: dues.party, contact: latestContact })
     .from(dues)
     .where(and(eq(dues.bookId, bookId), containsText(dues.partyKey, text)))
     .groupBy(dues.partyKey)
-    .orderBy(desc(latestSequence))
+    .orderBy(desc(max(getRowId(dues))))
     .limit(SUGGESTION_COUNT)
 }
 
@@ -155,7 +152,8 @@ export async function upsertDue(
   values: DueValues,
   now: Date,
 ): Promise<void> {
-  const changes = { ...values, partyKey: normalizeText(values.party) }
+  const searchText = normalizeText([values.party, values.contact, values.note].join('\n'))
+  const changes = { ...values, partyKey: normalizeText(values.party), searchText }
   await transaction
     .insert(dues)
     .values({ ...identity, ...changes, createdAt: now.toISOString() })

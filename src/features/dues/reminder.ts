@@ -20,8 +20,20 @@ export interface Reminder {
   text: string
 }
 
+export type RemindedDue = Pick<Due, 'contact' | 'outstandingMinor' | 'dueDate' | 'invoiceNumber'>
+
+/** Treats a party's dues as one: their total, by the last of their due dates. */
+export function combineDues(dues: RemindedDue[]): RemindedDue {
+  return dues.reduce((combined, due) => ({
+    contact: due.contact || combined.contact,
+    outstandingMinor: combined.outstandingMinor + due.outstandingMinor,
+    dueDate: due.dueDate > combined.dueDate ? due.dueDate : combined.dueDate,
+    invoiceNumber: null,
+  }))
+}
+
 export function createReminder(
-  due: Pick<Due, 'contact' | 'outstandingMinor' | 'dueDate' | 'invoiceNumber'>,
+  due: RemindedDue,
   currency: CurrencyCode,
   language: Language,
 ): Reminder {

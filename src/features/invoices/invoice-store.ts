@@ -117,6 +117,7 @@ export async function listClientSuggestions(
   bookId: string,
   text: string,
 ): Promise<InvoiceClient[]> {
+  // With a single max(), SQLite takes the other columns from the row that holds the maximum.
   const latestSequence = max(getRowId(invoices))
   const rows = await reader
     .select({ client: CLIENT_COLUMNS, latestSequence })

@@ -55,11 +55,9 @@ export function createLineSchema(currency: CurrencyCode): z.ZodType<InvoiceLine,
       unitPriceMinor: unitPrice,
     }))
     .pipe(
-      z
-        .custom<InvoiceLine>()
-        .refine((line) => calculateLinePrice(line) <= maxAmountMinor, {
-          ...failWith('lineTooLarge'),
-          path: ['unitPrice'],
-        }),
+      z.custom<InvoiceLine>().refine((line) => calculateLinePrice(line) <= maxAmountMinor, {
+        ...failWith('lineTooLarge'),
+        path: ['unitPrice'],
+      }),
     )
 }

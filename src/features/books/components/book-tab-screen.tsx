@@ -45,7 +45,7 @@ export function BookTabScreen({ accessory, children }: BookTabScreenProps): Reac
             <Icon name="chevron-down" size={16} color="onHeader" />
           </Touchable>
           {typeof accessory === 'string' ? (
-            <Text variant="caption" color="onHeaderSecondary">
+            <Text variant="caption" color="onHeaderSecondary" style={styles.caption}>
               {accessory}
             </Text>
           ) : (
@@ -74,4 +74,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.headerControl,
   },
   name: { flexShrink: 1 },
+  caption: { flexShrink: 0 },
 }))

@@ -60,7 +60,7 @@ export const DueCard = memo(function DueCard({ due }: { due: Due }): ReactNode {
                   variant="secondary"
                   isCompact
                   isFlexible
-                  onPress={() => openSheet(<ReminderSheet due={due} />)}
+                  onPress={() => openSheet(<ReminderSheet dues={[due]} />)}
                 />
               )}
               <Button

@@ -43,6 +43,8 @@ function PartyStatementView({ partyDue }: { partyDue: Due }): ReactNode {
   const openSheet = useOpenSheet()
   const { data: statement, error, refetch } = usePartyStatement(partyDue)
   const { lines = [], openDues = [], balanceMinor = 0 } = statement ?? {}
+  const duesByDirection = groupBy(openDues, (due) => due.direction)
+  const owedDues = duesByDirection.get('owed')
   const latestDue = lines.find((line) => line.kind === 'due')?.record
   const balanceLabel = t(`dues.totals.${balanceMinor < 0 ? 'owe' : 'owed'}`)
 
@@ -58,7 +60,15 @@ function PartyStatementView({ partyDue }: { partyDue: Due }): ReactNode {
   )
   const footer = openDues.length > 0 && (
     <Row gap="sm">
-      {[...groupBy(openDues, (due) => due.direction)].map(([direction, dues]) => (
+      {owedDues && (
+        <Button
+          label={t('dues.remind')}
+          variant="secondary"
+          isFlexible
+          onPress={() => openSheet(<ReminderSheet dues={owedDues} />)}
+        />
+      )}
+      {[...duesByDirection].map(([direction, dues]) => (
         <Button
           key={direction}
           label={t(`dues.paymentActions.${direction}`)}

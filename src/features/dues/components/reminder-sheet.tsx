@@ -8,15 +8,15 @@ import { useActiveBook } from '@/features/books/use-books'
 import { usePlatform } from '@/platform/use-platform'
 
 import type { Due } from '../due-store'
-import { createReminder, openReminder, REMINDER_CHANNELS } from '../reminder'
+import { combineDues, createReminder, openReminder, REMINDER_CHANNELS } from '../reminder'
 
-export function ReminderSheet({ due }: { due: Due }): ReactNode {
+export function ReminderSheet({ dues }: { dues: [Due, ...Due[]] }): ReactNode {
   const { t } = useTranslation()
   const { appLinks } = usePlatform()
-  const reminder = createReminder(due, useActiveBook().currency, useLanguage())
+  const reminder = createReminder(combineDues(dues), useActiveBook().currency, useLanguage())
   return (
     <SendSheet
-      title={t('dues.remindTitle', { party: due.party })}
+      title={t('dues.remindTitle', { party: dues[0].party })}
       channels={REMINDER_CHANNELS}
       onSend={(channel) => openReminder(appLinks, channel, reminder)}
     >

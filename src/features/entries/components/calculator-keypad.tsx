@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
 import { type CalculatorKey, formatExpression, isOperator } from '@/lib/calculator'
 import type { TranslationKey } from '@/lib/i18n'
-import { RADIUS } from '@/lib/theme'
+import { MAX_CONTROL_FONT_SCALE, RADIUS } from '@/lib/theme'
 import { usePlatform } from '@/platform/use-platform'
 
 const KEY_ROWS: CalculatorKey[][] = [
@@ -66,7 +66,7 @@ export const CalculatorKeypad = memo(function CalculatorKeypad({
             variant={isOperator(key) ? 'headline' : 'title'}
             weight="medium"
             color={isOperator(key) ? 'primary' : 'text'}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           >
             {formatExpression(key)}
           </Text>

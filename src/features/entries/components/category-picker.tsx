@@ -18,7 +18,7 @@ import {
   useCategoryName,
   useCategoryOptions,
 } from '@/features/categories/use-categories'
-import { ACCENTS, RADIUS, SPACE } from '@/lib/theme'
+import { ACCENTS, MAX_CONTROL_FONT_SCALE, RADIUS, SPACE } from '@/lib/theme'
 
 interface CategoryPickerProps {
   type: EntryType
@@ -148,7 +148,7 @@ function Tile({
         variant="micro"
         weight={isSelected ? 'semibold' : 'regular'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       >
         {label}
       </Text>
@@ -157,7 +157,7 @@ function Tile({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexWrap: 'wrap', rowGap: SPACE.xs },
+  grid: { flexWrap: 'wrap', rowGap: SPACE.xs, marginHorizontal: -SPACE.md },
   tile: { width: '25%', alignItems: 'center' },
   compactTile: { width: '20%' },
   ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.pill },

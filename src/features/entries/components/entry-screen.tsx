@@ -1,12 +1,13 @@
 import { useLocalSearchParams } from 'expo-router'
 import { type ReactNode, useCallback, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 
 import { QueryScreen } from '@/components/data/query-view'
 import { FieldError } from '@/components/fields/field'
 import { useDiscardGuard, useFormExit } from '@/components/hooks/use-discard-guard'
 import { useForm } from '@/components/hooks/use-form'
+import { useIsShortScreen } from '@/components/hooks/use-is-short-screen'
 import { useKeyboardVisible } from '@/components/hooks/use-keyboard-visible'
 import { Row } from '@/components/layout/flex'
 import { StackScreen } from '@/components/layout/stack-screen'
@@ -20,7 +21,7 @@ import { useCommand } from '@/db/use-database'
 import { useActiveBook, useFormatMoney } from '@/features/books/use-books'
 import { useAlertingCommand } from '@/features/budgets/use-budget-alerts'
 import { applyKey, type CalculatorKey } from '@/lib/calculator'
-import { SHORT_SCREEN_HEIGHT, SPACE } from '@/lib/theme'
+import { SPACE } from '@/lib/theme'
 import { usePlatform } from '@/platform/use-platform'
 
 import {
@@ -61,7 +62,7 @@ function EntryEditor({ entry }: { entry?: Entry }): ReactNode {
   const showToast = useShowToast()
   const writeEntry = useAlertingCommand(saveEntry)
   const removeEntry = useCommand(deleteEntry)
-  const isCompact = useWindowDimensions().height < SHORT_SCREEN_HEIGHT
+  const isCompact = useIsShortScreen()
   const isKeyboardVisible = useKeyboardVisible()
   const exit = useFormExit()
 

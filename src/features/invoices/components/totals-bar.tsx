@@ -13,7 +13,7 @@ import type { InvoiceTotals } from '../invoice-totals'
 export function TotalsBar({ totals }: { totals: InvoiceTotals }): ReactNode {
   const { t } = useTranslation()
   return (
-    <Row gap="sm">
+    <Row gap="sm" style={styles.bar}>
       <Total label={t('invoices.subtotal')} amountMinor={totals.subtotalMinor} />
       <Total label={t('invoices.gst')} amountMinor={totals.gstMinor} />
       <Total label={t('invoices.grandTotal')} amountMinor={totals.totalMinor} isGrandTotal />
@@ -42,11 +42,15 @@ function Total({
       <Text variant="caption" color="textSecondary" align={align} numberOfLines={1}>
         {label}
       </Text>
-      <FittedText variant={isGrandTotal ? 'title' : 'body'} align={align}>
+      <FittedText
+        variant={isGrandTotal ? 'title' : 'heading'}
+        weight={isGrandTotal ? 'semibold' : 'regular'}
+        align={align}
+      >
         {amount}
       </FittedText>
     </Column>
   )
 }
 
-const styles = StyleSheet.create({ grandTotal: { flex: 1.3 } })
+const styles = StyleSheet.create({ bar: { alignItems: 'flex-start' }, grandTotal: { flex: 1.3 } })

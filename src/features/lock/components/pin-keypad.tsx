@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
 
+import { useIsShortScreen } from '@/components/hooks/use-is-short-screen'
 import { Column, Row } from '@/components/layout/flex'
 import { useTheme } from '@/components/theme/appearance'
 import { Icon } from '@/components/ui/icon'
 import { Circle } from '@/components/ui/icon-circle'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
-import { SHORT_SCREEN_HEIGHT } from '@/lib/theme'
 import { usePlatform } from '@/platform/use-platform'
 
 const DIGIT_ROWS = ['123', '456', '789']
@@ -31,7 +30,7 @@ export function PinKeypad({
   const { t } = useTranslation()
   const { colors } = useTheme()
   const { haptics } = usePlatform()
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT
+  const isShortScreen = useIsShortScreen()
   const keySize = isShortScreen ? 62 : 76
 
   function renderDigitKey(digit: string): ReactNode {

@@ -19,7 +19,7 @@ export function TotalsCard({
 }): ReactNode {
   const { t } = useTranslation()
   const formatMoney = useFormatMoney()
-  const previousMonthName = formatMonth(shiftMonth(month, -1), useLanguage(), 'month')
+  const previousMonthName = formatMonth(shiftMonth(month, -1), useLanguage(), 'monthYear')
 
   function renderTotal(title: string, getAmountMinor: (monthTotals: Totals) => number): ReactNode {
     const changeMinor = getAmountMinor(totals) - getAmountMinor(previousTotals)

@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/components/theme/appearance'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
-import { SPACE } from '@/lib/theme'
+import { MAX_CONTROL_FONT_SCALE, SPACE } from '@/lib/theme'
 
 const TABS = [
   { routeName: 'index', labelKey: 'dayBook', icon: 'book' },
@@ -58,7 +58,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               weight={isSelected ? 'semibold' : 'medium'}
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             >
               {t(`shell.tabs.${labelKey}`)}
             </Text>
