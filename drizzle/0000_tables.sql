@@ -97,7 +97,7 @@ CREATE TABLE `entries` (
 	`tags` text NOT NULL,
 	`note` text NOT NULL,
 	`search_text` text NOT NULL,
-	`import_key` text,
+	`import_hash` integer,
 	`created_at` text NOT NULL,
 	`updated_at` text NOT NULL,
 	FOREIGN KEY (`book_id`) REFERENCES `books`(`id`) ON UPDATE no action ON DELETE cascade,

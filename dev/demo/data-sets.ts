@@ -11,7 +11,7 @@ import { createDemoBooks, DEMO_SELLER } from './demo-books'
 import { type BookSeed, seedBook } from './seed-records'
 import { createExtremeBook, createLargeBook } from './stress-books'
 
-const DEMO_PIN = '1234'
+export const DEMO_PIN = '1234'
 
 export interface DataSet {
   label: string

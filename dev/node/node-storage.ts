@@ -21,6 +21,7 @@ import {
   type KeyStore,
 } from '@/db/encrypted-storage'
 import type { SqlConnection, SqlValue } from '@/db/sql-connection'
+import { createCachingConnection } from '@/db/statement-cache'
 import { createId } from '@/lib/id'
 import type { Cryptography, TemporaryFiles } from '@/platform/platform'
 
@@ -31,20 +32,19 @@ export const nodeCryptography: Cryptography = {
 
 export async function openSqlcipherFile(path: string): Promise<SqlConnection> {
   const database = new SqlcipherDatabase(path)
-  return {
-    async execute(statement, parameters = []) {
+  return createCachingConnection({
+    async compile(statement) {
       // This driver returns rows as objects, and a subquery makes SQLite rename duplicate columns.
-      const prepared = database.prepare(
-        statement.startsWith('select') ? `select * from (${statement})` : statement,
-      )
-      try {
-        return prepared.all(parameters).map((row) => Object.values(row) as SqlValue[])
-      } finally {
-        prepared.close()
+      const text = statement.startsWith('select') ? `select * from (${statement})` : statement
+      const prepared = database.prepare(text, { persistent: true })
+      return {
+        run: async (parameters) =>
+          prepared.all(parameters).map((row) => Object.values(row) as SqlValue[]),
+        finalize: async () => prepared.close(),
       }
     },
     close: async () => database.close(),
-  }
+  })
 }
 
 export const nodeBackupCipher = createBackupCipher(

@@ -26,6 +26,11 @@ export function isInDateRange(
   return range ? sql`${date} between ${range.startDate} and ${range.endDate}` : undefined
 }
 
+/** `IN` for a prepared query. The named placeholder takes the list as JSON text. */
+export function isInJsonArray(value: SQLWrapper, placeholderName: string): SQL {
+  return sql`${value} in (select value from json_each(${sql.placeholder(placeholderName)}))`
+}
+
 /** The insertion order of a row. Backups keep that order. */
 export function getRowId(table: SQLiteTable): SQL<number> {
   return sql<number>`${table}.rowid`

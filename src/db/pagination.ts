@@ -1,4 +1,4 @@
-import { asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm'
+import { asc, desc, type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm'
 
 import type { LocalDate } from '@/lib/dates'
 
@@ -15,16 +15,18 @@ export interface Page<Item> {
   nextCursor: Cursor | null
 }
 
+export type SortDirection = 'asc' | 'desc'
+
 interface Keyset {
   orderBy: SQL[]
-  isAfter: (cursor: Cursor | null) => SQL | undefined
+  isAfter: (cursor: Cursor | Record<keyof Cursor, Placeholder> | null) => SQL | undefined
 }
 
 /** Describes a list sorted by a date and then by insertion order. */
 export function createKeyset(
   date: SQLWrapper,
   sequence: SQLWrapper,
-  direction: 'asc' | 'desc',
+  direction: SortDirection,
 ): Keyset {
   const comparison = sql.raw(direction === 'asc' ? '>' : '<')
   return {

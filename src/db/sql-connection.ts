@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null
 
-/** One SQLite connection. Each driver implements this and nothing else. */
+/** One SQLite connection. It runs one statement at a time. */
 export interface SqlConnection {
   /** Runs one statement and returns its rows as arrays in column order. */
   execute(statement: string, parameters?: SqlValue[]): Promise<SqlValue[][]>

@@ -1,5 +1,3 @@
-import Papa from 'papaparse'
-
 /** Excel reads a CSV file as UTF-8 only when it starts with this. */
 export const BYTE_ORDER_MARK = '\uFEFF'
 
@@ -15,7 +13,11 @@ export function unescapeCsvText(text: string): string {
   return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text
 }
 
-/** Formats RFC 4180 records, each ending in CRLF. */
+function formatCsvCell(text: string): string {
+  return /[",\r\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text
+}
+
+/** Formats RFC 4180 records, each ending in CRLF. `Papa.unparse` would double the time of an export. */
 export function formatCsvRows(rows: string[][]): string {
-  return rows.length === 0 ? '' : `${Papa.unparse(rows)}\r\n`
+  return rows.map((cells) => `${cells.map(formatCsvCell).join(',')}\r\n`).join('')
 }

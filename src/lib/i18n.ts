@@ -16,11 +16,13 @@ declare module 'i18next' {
 
 export type TranslationKey = ParseKeys
 
+export const RESOURCES = { en: { translation: englishStrings }, hi: { translation: hindiStrings } }
+
 export const i18n = createInstance()
 
 void i18n.init({
   lng: 'en',
-  resources: { en: { translation: englishStrings }, hi: { translation: hindiStrings } },
+  resources: RESOURCES,
   initAsync: false,
   // Strings are drawn as native text, never parsed as HTML.
   interpolation: { escapeValue: false },

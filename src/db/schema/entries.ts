@@ -30,8 +30,8 @@ export const entries = sqliteTable(
     note: text('note').notNull(),
     /** The note and tags, normalized for search. */
     searchText: text('search_text').notNull(),
-    /** The row's values in the imported file, so that a later edit does not hide a duplicate. */
-    importKey: text('import_key'),
+    /** A hash of the row in the imported file, so that a later edit does not hide a duplicate. */
+    importHash: integer('import_hash'),
     createdAt: text('created_at').notNull(),
     updatedAt: text('updated_at').notNull(),
   },

@@ -1,18 +1,8 @@
-import {
-  and,
-  eq,
-  getTableColumns,
-  gt,
-  inArray,
-  isNull,
-  lt,
-  max,
-  ne,
-  type SQL,
-  sql,
-} from 'drizzle-orm'
+import { and, eq, getTableColumns, gt, isNull, lt, max, ne, type SQL, sql } from 'drizzle-orm'
 
 import type { Reader, Transaction } from '@/db/database'
+import { isInJsonArray } from '@/db/expressions'
+import { prepareQuery, type RunQuery } from '@/db/prepared-query'
 import { budgets, categories, type Category, monthlyTotals } from '@/db/schema'
 import { createId } from '@/lib/id'
 import type { Month } from '@/lib/months'
@@ -46,23 +36,31 @@ function hasKey({ bookId, categoryId, month }: BudgetKey): SQL | undefined {
   )
 }
 
-function selectBudgets(
-  reader: Reader,
-  bookId: string,
-  condition: SQL | undefined,
-): Promise<BudgetStatus[]> {
-  return reader
-    .select({
-      month: budgets.month,
-      limitMinor: budgets.limitMinor,
-      spentMinor: sql<number>`coalesce(${monthlyTotals.amountMinor}, 0)`,
-      category: getTableColumns(categories),
-    })
-    .from(budgets)
-    .innerJoin(categories, eq(categories.id, budgets.categoryId))
-    .leftJoin(monthlyTotals, isSpendingOfBudget)
-    .where(and(eq(budgets.bookId, bookId), condition))
+function prepareBudgetQuery(condition: SQL | undefined): RunQuery<BudgetStatus> {
+  return prepareQuery((reader) =>
+    reader
+      .select({
+        month: budgets.month,
+        limitMinor: budgets.limitMinor,
+        spentMinor: sql<number>`coalesce(${monthlyTotals.amountMinor}, 0)`,
+        category: getTableColumns(categories),
+      })
+      .from(budgets)
+      .innerJoin(categories, eq(categories.id, budgets.categoryId))
+      .leftJoin(monthlyTotals, isSpendingOfBudget)
+      .where(and(eq(budgets.bookId, sql.placeholder('bookId')), condition)),
+  )
 }
+
+const selectMonthBudgets = prepareBudgetQuery(eq(budgets.month, sql.placeholder('month')))
+
+const selectUnalertedOverspends = prepareBudgetQuery(
+  and(
+    isInJsonArray(budgets.month, 'months'),
+    isNull(budgets.alertedAt),
+    gt(monthlyTotals.amountMinor, budgets.limitMinor),
+  ),
+)
 
 /** Lists a month's budgets, the most used up first. */
 export async function listBudgets(
@@ -70,7 +68,7 @@ export async function listBudgets(
   bookId: string,
   month: Month,
 ): Promise<BudgetStatus[]> {
-  const rows = await selectBudgets(reader, bookId, eq(budgets.month, month))
+  const rows = await selectMonthBudgets(reader, { bookId, month })
   return rows.sort(
     (left, right) => right.spentMinor / right.limitMinor - left.spentMinor / left.limitMinor,
   )
@@ -81,15 +79,7 @@ export function listUnalertedOverspends(
   bookId: string,
   months: Month[],
 ): Promise<BudgetStatus[]> {
-  return selectBudgets(
-    reader,
-    bookId,
-    and(
-      inArray(budgets.month, months),
-      isNull(budgets.alertedAt),
-      gt(monthlyTotals.amountMinor, budgets.limitMinor),
-    ),
-  )
+  return selectUnalertedOverspends(reader, { bookId, months: JSON.stringify(months) })
 }
 
 /** The latest month before `month` that has a budget for an unarchived category, or null. */

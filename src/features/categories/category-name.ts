@@ -1,6 +1,6 @@
 import type { Category } from '@/db/schema'
 import type { DefaultCategoryKey } from '@/features/books/default-categories'
-import { i18n } from '@/lib/i18n'
+import { RESOURCES } from '@/lib/i18n'
 import { type Language, LANGUAGES } from '@/lib/language'
 import { normalizeText } from '@/lib/text'
 
@@ -9,7 +9,7 @@ type NamedCategory = Pick<Category, 'name' | 'defaultKey'>
 /** A default category is named in the app's language until the user renames it. */
 export function getCategoryName({ name, defaultKey }: NamedCategory, language: Language): string {
   if (defaultKey === null) return name
-  return i18n.t(`categories.defaults.${defaultKey as DefaultCategoryKey}`, { lng: language })
+  return RESOURCES[language].translation.categories.defaults[defaultKey as DefaultCategoryKey]
 }
 
 /** The normalized names that identify `category`, one for each language. */

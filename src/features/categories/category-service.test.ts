@@ -5,10 +5,10 @@ import { createTestBook } from '@test/support/test-book'
 import {
   createCategory,
   editCategory,
-  getCategoryNames,
   listRankedCategories,
   removeCategory,
 } from './category-service'
+import { getCategoryNames } from './category-store'
 
 let book, food
 

@@ -2,7 +2,7 @@ import type { Reader, Transaction } from '@/db/database'
 import type { Category } from '@/db/schema'
 import { AppError } from '@/lib/app-error'
 import { createId } from '@/lib/id'
-import { type Language, LANGUAGES } from '@/lib/language'
+import { LANGUAGES } from '@/lib/language'
 import { normalizeText } from '@/lib/text'
 
 import type { CategoryDraft } from './category-form'
@@ -29,16 +29,6 @@ export async function listRankedCategories(
   return (await listCategories(reader, bookId))
     .map((category) => ({ ...category, entryCount: entryCounts.get(category.id) ?? 0 }))
     .sort((left, right) => right.entryCount - left.entryCount)
-}
-
-/** Maps each category id of a book to its name in `language`. */
-export async function getCategoryNames(
-  reader: Reader,
-  bookId: string,
-  language: Language,
-): Promise<Map<string, string>> {
-  const categories = await listCategories(reader, bookId)
-  return new Map(categories.map((category) => [category.id, getCategoryName(category, language)]))
 }
 
 async function requireUnusedName(

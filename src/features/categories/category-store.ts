@@ -1,15 +1,51 @@
-import { eq } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 
 import type { Reader, Transaction } from '@/db/database'
 import { getRowId, sumIntegers } from '@/db/expressions'
+import { prepareQuery } from '@/db/prepared-query'
 import { budgets, categories, type Category, monthlyTotals } from '@/db/schema'
+import type { Language } from '@/lib/language'
 
-export function listCategories(reader: Reader, bookId: string): Promise<Category[]> {
-  return reader
+import { getCategoryName } from './category-name'
+
+const selectCategories = prepareQuery((reader) =>
+  reader
     .select()
     .from(categories)
-    .where(eq(categories.bookId, bookId))
-    .orderBy(getRowId(categories))
+    .where(eq(categories.bookId, sql.placeholder('bookId')))
+    .orderBy(getRowId(categories)),
+)
+
+const selectCategoryNames = prepareQuery((reader) =>
+  reader
+    .select({ id: categories.id, name: categories.name, defaultKey: categories.defaultKey })
+    .from(categories)
+    .where(eq(categories.bookId, sql.placeholder('bookId'))),
+)
+
+const selectEntryCounts = prepareQuery((reader) =>
+  reader
+    .select({
+      categoryId: monthlyTotals.categoryId,
+      entryCount: sumIntegers(monthlyTotals.entryCount),
+    })
+    .from(monthlyTotals)
+    .where(eq(monthlyTotals.bookId, sql.placeholder('bookId')))
+    .groupBy(monthlyTotals.categoryId),
+)
+
+export function listCategories(reader: Reader, bookId: string): Promise<Category[]> {
+  return selectCategories(reader, { bookId })
+}
+
+/** Maps each category id of a book to its name in `language`. */
+export async function getCategoryNames(
+  reader: Reader,
+  bookId: string,
+  language: Language,
+): Promise<Map<string, string>> {
+  const rows = await selectCategoryNames(reader, { bookId })
+  return new Map(rows.map((row) => [row.id, getCategoryName(row, language)]))
 }
 
 /** Categories without entries are absent from the map. */
@@ -17,14 +53,7 @@ export async function countEntriesByCategory(
   reader: Reader,
   bookId: string,
 ): Promise<Map<string, number>> {
-  const rows = await reader
-    .select({
-      categoryId: monthlyTotals.categoryId,
-      entryCount: sumIntegers(monthlyTotals.entryCount),
-    })
-    .from(monthlyTotals)
-    .where(eq(monthlyTotals.bookId, bookId))
-    .groupBy(monthlyTotals.categoryId)
+  const rows = await selectEntryCounts(reader, { bookId })
   return new Map(rows.map((row) => [row.categoryId, row.entryCount]))
 }
 

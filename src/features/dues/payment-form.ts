@@ -9,7 +9,6 @@ import { formatAmountInput } from '@/lib/money'
 import { createAmountSchema, dateSchema } from '@/lib/validation'
 
 import type { Due } from './due-store'
-
 import type { PaymentValues } from './payment-service'
 
 export interface PaymentDraft {

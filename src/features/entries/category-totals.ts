@@ -2,7 +2,8 @@ import type { Reader } from '@/db/database'
 import type { Category } from '@/db/schema'
 import { listCategories } from '@/features/categories/category-store'
 
-import { type EntrySelection, sumEntriesByCategory } from './entry-list-store'
+import type { EntrySelection } from './entry-selection'
+import { sumEntriesByCategory } from './totals-store'
 
 export interface CategoryTotal {
   category: Category

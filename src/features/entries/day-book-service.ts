@@ -1,14 +1,15 @@
 import type { Reader } from '@/db/database'
 import { createPage, type Cursor, type Page, PAGE_SIZE } from '@/db/pagination'
-import { getCategoryName } from '@/features/categories/category-name'
-import { listCategories } from '@/features/categories/category-store'
+import { getCategoryNames } from '@/features/categories/category-store'
 import type { Language } from '@/lib/language'
 import { normalizeText } from '@/lib/text'
 
 import type { EntryFilter } from './entry-filter'
-import { type EntrySelection, listDayTotals, listEntries, sumEntries } from './entry-list-store'
 import type { Entry } from './entry-store'
-import { type Totals, ZERO_TOTALS } from './totals-store'
+import { listEntries } from './entry-list-store'
+import type { EntrySelection } from './entry-selection'
+import { type Totals, ZERO_TOTALS } from './totals'
+import { sumEntriesByDay, sumEntries } from './totals-store'
 
 export interface DayBookQuery {
   bookId: string
@@ -29,9 +30,9 @@ async function resolveSelection(
 ): Promise<EntrySelection> {
   const term = normalizeText(searchTerm)
   if (term === '') return { bookId, ...filter }
-  const categoryIds = (await listCategories(reader, bookId))
-    .filter((category) => normalizeText(getCategoryName(category, language)).includes(term))
-    .map((category) => category.id)
+  const categoryIds = [...(await getCategoryNames(reader, bookId, language))]
+    .filter(([, name]) => normalizeText(name).includes(term))
+    .map(([categoryId]) => categoryId)
   return { bookId, ...filter, search: { term, categoryIds } }
 }
 
@@ -47,12 +48,11 @@ export async function listDayBookPage(
     cursor,
     limit: PAGE_SIZE,
   })
-  const endDate = pageEntries.at(0)?.date
-  const startDate = pageEntries.at(-1)?.date
-  if (!startDate || !endDate) return { items: [], nextCursor: null }
-
-  const days = await listDayTotals(reader, { ...selection, range: { startDate, endDate } })
-  const totalsByDate = new Map(days.map(({ date, ...totals }) => [date, totals]))
+  const totalsByDate = await sumEntriesByDay(
+    reader,
+    selection,
+    new Set(pageEntries.map((entry) => entry.date)),
+  )
   const items = pageEntries.map((entry) => ({
     ...entry,
     dayTotals: totalsByDate.get(entry.date) ?? ZERO_TOTALS,

@@ -1,81 +1,98 @@
-import { and, between, eq, inArray, or, type SQL } from 'drizzle-orm'
+import { and, gte, lte, sql } from 'drizzle-orm'
 
 import type { Reader } from '@/db/database'
-import { containsText, isInDateRange, sumIntegers } from '@/db/expressions'
-import { createKeyset, type Cursor } from '@/db/pagination'
-import { entries, monthlyTotals } from '@/db/schema'
-import type { DateRange, LocalDate } from '@/lib/dates'
-import { getMonth, isWholeMonthRange } from '@/lib/months'
+import { createKeyset, type Cursor, type SortDirection } from '@/db/pagination'
+import { prepareQuery, type RunQuery } from '@/db/prepared-query'
+import { entries } from '@/db/schema'
 import { BATCH_SIZE } from '@/lib/progress'
 
-import type { EntryFilter } from './entry-filter'
+import { bindSelection, type EntrySelection, matchesFilterAndSearch } from './entry-selection'
 import { type Entry, ENTRY_COLUMNS } from './entry-store'
-import { type AmountTable, selectTotals, type Totals, ZERO_TOTALS } from './totals-store'
 
-export interface EntrySelection extends Partial<EntryFilter> {
-  bookId: string
-  /** Matches the note and tags by `term`, and any entry in one of `categoryIds`. */
-  search?: { term: string; categoryIds: string[] }
-}
+const { placeholder } = sql
 
 interface EntrySlice {
-  direction: 'asc' | 'desc'
+  direction: SortDirection
   cursor: Cursor | null
   limit: number
 }
 
-function matchesTypeAndCategory(
-  table: AmountTable,
-  { type, categoryId }: EntrySelection,
-): SQL | undefined {
-  return and(
-    type ? eq(table.type, type) : undefined,
-    categoryId ? eq(table.categoryId, categoryId) : undefined,
+// One JSON text crosses the native bridge several times faster than each of its values would.
+const entriesAsJson = sql`json_group_array(
+  json_array(id, sequence, type, amount_minor, date, category_id, json(tags), note, import_hash))`.mapWith(
+  parseEntries,
+)
+
+function parseEntries(json: string): Entry[] {
+  const rows: [
+    string,
+    number,
+    Entry['type'],
+    number,
+    string,
+    string,
+    string[],
+    string,
+    number | null,
+  ][] = JSON.parse(json)
+  return rows.map(
+    ([id, sequence, type, amountMinor, date, categoryId, tags, note, importHash]) => ({
+      id,
+      sequence,
+      type,
+      amountMinor,
+      date,
+      categoryId,
+      tags,
+      note,
+      importHash,
+    }),
   )
 }
 
-function matchesSelection(selection: EntrySelection): SQL | undefined {
-  const { bookId, range, search } = selection
-  return and(
-    eq(entries.bookId, bookId),
-    isInDateRange(entries.date, range),
-    matchesTypeAndCategory(entries, selection),
-    search &&
-      or(
-        containsText(entries.searchText, search.term),
-        inArray(entries.categoryId, search.categoryIds),
-      ),
-  )
+function prepareListQuery(direction: SortDirection): RunQuery<{ entries: Entry[] }> {
+  const keyset = createKeyset(entries.date, entries.sequence, direction)
+  const isAfterCursor = keyset.isAfter({
+    date: placeholder('cursorDate'),
+    sequence: placeholder('cursorSequence'),
+  })
+  // The cursor is the only bound on its side, because SQLite seeks by one bound on each side.
+  const isBeforeRangeLimit =
+    direction === 'asc'
+      ? lte(entries.date, placeholder('endDate'))
+      : gte(entries.date, placeholder('startDate'))
+
+  return prepareQuery((reader) => {
+    const slice = reader
+      .select(ENTRY_COLUMNS)
+      .from(entries)
+      .where(and(matchesFilterAndSearch, isAfterCursor, isBeforeRangeLimit))
+      .orderBy(...keyset.orderBy)
+      .limit(placeholder('limit'))
+    return reader.select({ entries: entriesAsJson }).from(slice.as('slice'))
+  })
 }
 
-/** SQLite seeks by only one bound on each side, so the range itself must start at the cursor. */
-function narrowRange(
-  range: DateRange | null | undefined,
-  { direction, cursor }: EntrySlice,
-): DateRange | null | undefined {
-  if (!range || !cursor) return range
-  return direction === 'asc'
-    ? { ...range, startDate: cursor.date }
-    : { ...range, endDate: cursor.date }
-}
+const LIST_QUERIES = { asc: prepareListQuery('asc'), desc: prepareListQuery('desc') }
 
-export function listEntries(
+export async function listEntries(
   reader: Reader,
   selection: EntrySelection,
-  slice: EntrySlice,
+  { direction, cursor, limit }: EntrySlice,
 ): Promise<Entry[]> {
-  const keyset = createKeyset(entries.date, entries.sequence, slice.direction)
-  return reader
-    .select(ENTRY_COLUMNS)
-    .from(entries)
-    .where(
-      and(
-        matchesSelection({ ...selection, range: narrowRange(selection.range, slice) }),
-        keyset.isAfter(slice.cursor),
-      ),
-    )
-    .orderBy(...keyset.orderBy)
-    .limit(slice.limit)
+  const values = bindSelection(selection)
+  const rangeStart =
+    direction === 'asc'
+      ? { date: values.startDate, sequence: 0 }
+      : { date: values.endDate, sequence: Number.MAX_SAFE_INTEGER }
+  const { date: cursorDate, sequence: cursorSequence } = cursor ?? rangeStart
+  const [row] = await LIST_QUERIES[direction](reader, {
+    ...values,
+    cursorDate,
+    cursorSequence,
+    limit,
+  })
+  return row?.entries ?? []
 }
 
 /** Visits every entry of `selection`, oldest first, holding only one batch in memory. */
@@ -94,58 +111,4 @@ export async function forEachEntryBatch(
     await visitBatch(batch)
     cursor = batch[BATCH_SIZE - 1] ?? null
   } while (cursor)
-}
-
-export function listDayTotals(
-  reader: Reader,
-  selection: EntrySelection,
-): Promise<(Totals & { date: LocalDate })[]> {
-  return reader
-    .select({ date: entries.date, ...selectTotals(entries) })
-    .from(entries)
-    .where(matchesSelection(selection))
-    .groupBy(entries.date)
-}
-
-/** Sums read `monthly_totals` when that can answer, and otherwise the entries' covering index. */
-function chooseSumSource(selection: EntrySelection): {
-  table: AmountTable
-  condition: SQL | undefined
-} {
-  const { bookId, range, search } = selection
-  if (search || (range && !isWholeMonthRange(range))) {
-    return { table: entries, condition: matchesSelection(selection) }
-  }
-  const isInRange = range
-    ? between(monthlyTotals.month, getMonth(range.startDate), getMonth(range.endDate))
-    : undefined
-  return {
-    table: monthlyTotals,
-    condition: and(
-      eq(monthlyTotals.bookId, bookId),
-      isInRange,
-      matchesTypeAndCategory(monthlyTotals, selection),
-    ),
-  }
-}
-
-export async function sumEntries(reader: Reader, selection: EntrySelection): Promise<Totals> {
-  const { table, condition } = chooseSumSource(selection)
-  return (
-    (await reader.select(selectTotals(table)).from(table).where(condition).get()) ?? ZERO_TOTALS
-  )
-}
-
-/** Maps each category id to its sum. */
-export async function sumEntriesByCategory(
-  reader: Reader,
-  selection: EntrySelection,
-): Promise<Map<string, number>> {
-  const { table, condition } = chooseSumSource(selection)
-  const rows = await reader
-    .select({ categoryId: table.categoryId, amountMinor: sumIntegers(table.amountMinor) })
-    .from(table)
-    .where(condition)
-    .groupBy(table.categoryId)
-  return new Map(rows.map((row) => [row.categoryId, row.amountMinor]))
 }

@@ -22,12 +22,12 @@ export interface EntryValues {
 export interface Entry extends EntryValues {
   id: string
   sequence: number
-  importKey: string | null
+  importHash: number | null
 }
 
 interface NewEntry extends EntryValues {
   id: string
-  importKey?: string
+  importHash?: number
 }
 
 export const ENTRY_COLUMNS = {
@@ -39,7 +39,7 @@ export const ENTRY_COLUMNS = {
   categoryId: entries.categoryId,
   tags: entries.tags,
   note: entries.note,
-  importKey: entries.importKey,
+  importHash: entries.importHash,
 }
 
 // Suggestions come from a fixed number of entries, so their cost does not grow with the book.
@@ -84,7 +84,7 @@ export async function insertEntries(
     [entries.tags, (entry) => entry.tags],
     [entries.note, (entry) => entry.note],
     [entries.searchText, createSearchText],
-    [entries.importKey, (entry) => entry.importKey ?? null],
+    [entries.importHash, (entry) => entry.importHash ?? null],
     [entries.createdAt, () => timestamp],
     [entries.updatedAt, () => timestamp],
   ]

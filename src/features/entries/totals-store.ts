@@ -1,37 +1,39 @@
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm'
+import { and, between, type SQL, sql } from 'drizzle-orm'
 
 import type { Reader } from '@/db/database'
-import { sumIntegers } from '@/db/expressions'
-import { type entries, type EntryType, monthlyTotals } from '@/db/schema'
-import type { Month } from '@/lib/months'
+import { isInJsonArray, sumIntegers } from '@/db/expressions'
+import { prepareQuery, type RunQuery } from '@/db/prepared-query'
+import { entries, monthlyTotals } from '@/db/schema'
+import type { LocalDate } from '@/lib/dates'
+import { isWholeMonthRange, type Month } from '@/lib/months'
 
-export interface Totals {
-  incomeMinor: number
-  expenseMinor: number
-  entryCount: number
+import {
+  bindSelection,
+  type EntrySelection,
+  matchesFilter,
+  matchesFilterAndSearch,
+} from './entry-selection'
+import { type MonthTotals, type Totals, ZERO_TOTALS } from './totals'
+
+const { placeholder } = sql
+
+type AmountTable = typeof entries | typeof monthlyTotals
+
+interface SumQueries {
+  sumAll: RunQuery<Totals>
+  sumByCategory: RunQuery<{ categoryId: string; amountMinor: number }>
 }
 
-export const ZERO_TOTALS: Totals = { incomeMinor: 0, expenseMinor: 0, entryCount: 0 }
+const matchesEntries = and(
+  matchesFilterAndSearch,
+  between(entries.date, placeholder('startDate'), placeholder('endDate')),
+)
+const matchesMonths = and(
+  matchesFilter(monthlyTotals),
+  sql`${monthlyTotals.month} between substr(${placeholder('startDate')}, 1, 7) and ${placeholder('endDate')}`,
+)
 
-export function getNetMinor({ incomeMinor, expenseMinor }: Totals): number {
-  return incomeMinor - expenseMinor
-}
-
-/** Positive for income and negative for an expense. */
-export function getSignedAmount({
-  type,
-  amountMinor,
-}: {
-  type: EntryType
-  amountMinor: number
-}): number {
-  return type === 'income' ? amountMinor : -amountMinor
-}
-
-export type AmountTable = typeof entries | typeof monthlyTotals
-
-/** The columns of `Totals`, summed over rows of either table. */
-export function selectTotals(table: AmountTable): Record<keyof Totals, SQL<number>> {
+function selectTotals(table: AmountTable): Record<keyof Totals, SQL<number>> {
   return {
     incomeMinor: sumIntegers(table.amountMinor, sql`${table.type} = 'income'`),
     expenseMinor: sumIntegers(table.amountMinor, sql`${table.type} = 'expense'`),
@@ -39,9 +41,74 @@ export function selectTotals(table: AmountTable): Record<keyof Totals, SQL<numbe
   }
 }
 
-export interface MonthTotals extends Totals {
-  month: Month
+function prepareSumQueries(table: AmountTable, condition: SQL | undefined): SumQueries {
+  return {
+    sumAll: prepareQuery((reader) =>
+      reader.select(selectTotals(table)).from(table).where(condition),
+    ),
+    sumByCategory: prepareQuery((reader) =>
+      reader
+        .select({ categoryId: table.categoryId, amountMinor: sumIntegers(table.amountMinor) })
+        .from(table)
+        .where(condition)
+        .groupBy(table.categoryId),
+    ),
+  }
 }
+
+const ENTRY_SUMS = prepareSumQueries(entries, matchesEntries)
+const MONTH_SUMS = prepareSumQueries(monthlyTotals, matchesMonths)
+
+/** Sums read `monthly_totals` when that can answer, and otherwise the entries' covering index. */
+function chooseSumQueries({ search, range }: EntrySelection): SumQueries {
+  return search || (range && !isWholeMonthRange(range)) ? ENTRY_SUMS : MONTH_SUMS
+}
+
+export async function sumEntries(reader: Reader, selection: EntrySelection): Promise<Totals> {
+  const [totals = ZERO_TOTALS] = await chooseSumQueries(selection).sumAll(
+    reader,
+    bindSelection(selection),
+  )
+  return totals
+}
+
+/** Maps each category id to its sum. */
+export async function sumEntriesByCategory(
+  reader: Reader,
+  selection: EntrySelection,
+): Promise<Map<string, number>> {
+  const rows = await chooseSumQueries(selection).sumByCategory(reader, bindSelection(selection))
+  return new Map(rows.map((row) => [row.categoryId, row.amountMinor]))
+}
+
+const selectDayTotals = prepareQuery((reader) =>
+  reader
+    .select({ date: entries.date, ...selectTotals(entries) })
+    .from(entries)
+    .where(and(matchesFilterAndSearch, isInJsonArray(entries.date, 'dates')))
+    .groupBy(entries.date),
+)
+
+/** Sums the selection's entries on each of `dates`. */
+export async function sumEntriesByDay(
+  reader: Reader,
+  selection: EntrySelection,
+  dates: Set<LocalDate>,
+): Promise<Map<LocalDate, Totals>> {
+  const rows = await selectDayTotals(reader, {
+    ...bindSelection(selection),
+    dates: JSON.stringify([...dates]),
+  })
+  return new Map(rows.map(({ date, ...totals }) => [date, totals]))
+}
+
+const selectMonthTotals = prepareQuery((reader) =>
+  reader
+    .select({ month: monthlyTotals.month, ...selectTotals(monthlyTotals) })
+    .from(monthlyTotals)
+    .where(matchesMonths)
+    .groupBy(monthlyTotals.month),
+)
 
 /** Returns one item for each of the consecutive `months`, with zeros for a month without entries. */
 export async function listMonthTotals(
@@ -49,10 +116,7 @@ export async function listMonthTotals(
   bookId: string,
   months: Month[],
 ): Promise<MonthTotals[]> {
-  const rows = await reader
-    .select({ month: monthlyTotals.month, ...selectTotals(monthlyTotals) })
-    .from(monthlyTotals)
-    .where(and(eq(monthlyTotals.bookId, bookId), inArray(monthlyTotals.month, months)))
-    .groupBy(monthlyTotals.month)
+  const range = { startDate: `${months.at(0)}-01`, endDate: `${months.at(-1)}-01` }
+  const rows = await selectMonthTotals(reader, bindSelection({ bookId, range }))
   return months.map((month) => rows.find((row) => row.month === month) ?? { month, ...ZERO_TOTALS })
 }

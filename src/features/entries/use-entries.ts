@@ -12,8 +12,8 @@ import {
   sumDayBook,
 } from './day-book-service'
 import { type Entry, getEntry, listRecentTags } from './entry-store'
-import { sumEntries } from './entry-list-store'
-import type { Totals } from './totals-store'
+import type { Totals } from './totals'
+import { sumEntries } from './totals-store'
 
 export function useEntry(entryId: string): UseQueryResult<Entry> {
   return useDatabaseQuery(['entry', entryId], (reader) => getEntry(reader, entryId))

@@ -1,5 +1,5 @@
 import type { Reader } from '@/db/database'
-import { getCategoryNames } from '@/features/categories/category-service'
+import { getCategoryNames } from '@/features/categories/category-store'
 import { forEachEntryBatch } from '@/features/entries/entry-list-store'
 import { escapeCsvText } from '@/lib/csv'
 import { getMinorUnitDigits } from '@/lib/currency'

@@ -1,6 +1,6 @@
 import type { Reader } from '@/db/database'
 import type { Book } from '@/db/schema'
-import { sumEntries } from '@/features/entries/entry-list-store'
+import { sumEntries } from '@/features/entries/totals-store'
 import { listNumberedInvoiceIds } from '@/features/invoices/invoice-list-store'
 import type { ErrorCode } from '@/lib/app-error'
 import type { DateRange } from '@/lib/dates'

@@ -1,7 +1,7 @@
 import type { Reader } from '@/db/database'
 import { type CategoryTotal, listCategoryTotals } from '@/features/entries/category-totals'
-import { sumEntries } from '@/features/entries/entry-list-store'
-import { getNetMinor } from '@/features/entries/totals-store'
+import { getNetMinor } from '@/features/entries/totals'
+import { sumEntries } from '@/features/entries/totals-store'
 import { type DateRange, MIN_DATE, shiftDate } from '@/lib/dates'
 
 export interface PeriodSummary {

@@ -1,7 +1,7 @@
 import type { Reader } from '@/db/database'
 import type { Book } from '@/db/schema'
 import { getCategoryName } from '@/features/categories/category-name'
-import { getCategoryNames } from '@/features/categories/category-service'
+import { getCategoryNames } from '@/features/categories/category-store'
 import { listEntries } from '@/features/entries/entry-list-store'
 import { formatTags } from '@/features/entries/tags'
 import { formatDate, formatDateRange } from '@/lib/date-format'

@@ -1,11 +1,12 @@
-import { isSupportedDate, type LocalDate } from '@/lib/dates'
+import { isSupportedDate, type LocalDate, shiftDate } from '@/lib/dates'
 
-export type DateOrder = 'dayFirst' | 'monthFirst'
+type DateOrder = 'dayFirst' | 'monthFirst'
 
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(' ')
 const MAX_DATE_TEXT_LENGTH = 60
 const TWO_DIGIT_YEAR_PIVOT = 70
+const UNIX_EPOCH_SERIAL = 25_569
 
 // A time of day with all that follows it, a leading weekday, and the suffix of an ordinal.
 const TIME_PATTERN = /[\st]\d{1,2}:\d{2}.*$/
@@ -34,8 +35,15 @@ function composeDate(year: string, month: string, day: string): LocalDate | null
   return isSupportedDate(date) ? date : null
 }
 
+/** A spreadsheet shows a date as its day count once the cell has lost its date format. */
+function parseSerialDate(text: string): LocalDate | null {
+  if (!/^\d{5}(\.\d+)?$/.test(text)) return null
+  const date = shiftDate('1970-01-01', parseInt(text, 10) - UNIX_EPOCH_SERIAL)
+  return isSupportedDate(date) ? date : null
+}
+
 /** Parses a date in figures or with an English month name. `order` decides only what is ambiguous. */
-export function parseDateCell(text: string, order: DateOrder): LocalDate | null {
+function parseDateCell(text: string, order: DateOrder): LocalDate | null {
   const [first, second, third, ...otherParts] = splitDate(text)
   if (!first || !second || !third || otherParts.length > 0) return null
   if (/^\d{4}$/.test(first)) return composeDate(first, second, third)
@@ -44,18 +52,27 @@ export function parseDateCell(text: string, order: DateOrder): LocalDate | null 
   return isMonthFirst ? composeDate(third, first, second) : composeDate(third, second, first)
 }
 
+const DATE_PARSERS: ((text: string) => LocalDate | null)[] = [
+  (text) => parseDateCell(text, 'dayFirst'),
+  (text) => parseDateCell(text, 'monthFirst'),
+  parseSerialDate,
+]
+
 /**
- * Parses every distinct text with one order for the whole file: day first, unless more of the
- * texts are valid dates when read month first.
+ * Parses every distinct text in one way for the whole file: day first, unless another way makes
+ * more of the texts valid dates. Texts that are not dates are absent from the map.
  */
 export function parseDateColumn(texts: string[]): Map<string, LocalDate> {
-  const distinctTexts = [...new Set(texts)]
-  function parseAll(order: DateOrder): Map<string, LocalDate> {
-    const pairs = distinctTexts.map((text) => [text, parseDateCell(text, order)] as const)
-    return new Map(pairs.filter((pair): pair is [string, LocalDate] => pair[1] !== null))
+  const distinctTexts = new Set(texts)
+  let bestDates = new Map<string, LocalDate>()
+  for (const parseText of DATE_PARSERS) {
+    if (bestDates.size === distinctTexts.size) break
+    const dates = new Map<string, LocalDate>()
+    for (const text of distinctTexts) {
+      const date = parseText(text)
+      if (date) dates.set(text, date)
+    }
+    if (dates.size > bestDates.size) bestDates = dates
   }
-  const dayFirstDates = parseAll('dayFirst')
-  if (dayFirstDates.size === distinctTexts.length) return dayFirstDates
-  const monthFirstDates = parseAll('monthFirst')
-  return monthFirstDates.size > dayFirstDates.size ? monthFirstDates : dayFirstDates
+  return bestDates
 }

@@ -4,7 +4,7 @@ import { AppError } from '@/lib/app-error'
 import type { ReportProgress } from '@/lib/progress'
 
 import { findHeader, type Table } from './header'
-import { checkRowMarkerCount, HEADER_SEARCH_ROW_COUNT } from './import-limits'
+import { checkCellCount, checkRowCount, HEADER_SEARCH_ROW_COUNT } from './import-limits'
 
 const DELIMITERS = [',', '\t', ';', '|']
 const CHUNK_LENGTH = 256 * 1024
@@ -20,6 +20,18 @@ function decodeText(bytes: Uint8Array): string {
   } catch (cause) {
     throw new AppError('importNotUtf8', 'bytes is not valid UTF-8', { cause })
   }
+}
+
+/** Sizes a file without splitting it, so that one past a limit is refused in constant memory. */
+function countOccurrences(text: string, character: string): number {
+  let count = 0
+  for (
+    let index = text.indexOf(character);
+    index !== -1;
+    index = text.indexOf(character, index + 1)
+  )
+    count += 1
+  return count
 }
 
 /** An unclosed quote joins the following rows into one cell, where they would go unnoticed. */
@@ -59,7 +71,7 @@ export async function readDelimitedTable(
   const text = decodeText(bytes)
   // Splitting at LF also reads CRLF and a mix of the two, because cells are trimmed.
   const newline = text.includes('\n') ? '\n' : '\r'
-  checkRowMarkerCount(text, newline)
+  checkRowCount(countOccurrences(text, newline) - HEADER_SEARCH_ROW_COUNT)
 
   for (const delimiter of DELIMITERS) {
     const { data: firstRows } = Papa.parse<string[]>(text.slice(0, CHUNK_LENGTH), {
@@ -68,8 +80,9 @@ export async function readDelimitedTable(
       preview: HEADER_SEARCH_ROW_COUNT,
     })
     const header = findHeader(firstRows)
-    if (header)
-      return { header, rows: await parseRows(text, { delimiter, newline }, reportProgress) }
+    if (!header) continue
+    checkCellCount(countOccurrences(text, delimiter))
+    return { header, rows: await parseRows(text, { delimiter, newline }, reportProgress) }
   }
   return undefined
 }

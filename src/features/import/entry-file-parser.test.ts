@@ -41,6 +41,15 @@ it.each([
     'Date,Details,Amount,Balance,Dr/Cr\n31-03-2026,Fees,125000,1,CR\n03-04-2026,Tea,-20.50,1,CR',
   ],
   [
+    'two Dr/Cr columns in reverse order',
+    'Dr/Cr,Balance,Dr/Cr,Amount,Details,Date\nCR,1,CR,125000,Fees,31-03-2026\nCR,1,DR,20.50,Tea,03-04-2026',
+  ],
+  ['dates as serial numbers', 'Date,Note,Amount\n46112,Fees,125000\n46115.9,Tea,-20.5'],
+  [
+    'a summary whose balance resembles a serial number',
+    'Date,Note,Amount\n31/03/2026,Fees,125000\n03/04/2026,Tea,-20.5\nOpening,Count,Net\n50000.00,2,124979.50',
+  ],
+  [
     'a type column',
     'Period,Note,Income/Expense,Amount\n31/03/2026 09:00:00,Fees,Income,125000\n03/04/2026 09:00:00,Tea,Exp.,20.5',
   ],

@@ -6,6 +6,8 @@ import { HEADER_SEARCH_ROW_COUNT } from './import-limits'
 const MAX_TITLE_LENGTH = 60
 const MAX_COLUMN_COUNT = 200
 
+const DR_CR_PATTERN = /^(drcr|crdr|debitcredit|creditdebit)$/
+
 // Patterns for titles in lower case without spaces, punctuation or currency. Earlier ones win.
 const COLUMN_PATTERNS = {
   date: [
@@ -19,10 +21,7 @@ const COLUMN_PATTERNS = {
     /^(amount)?(credit(ed)?|cr|deposit|(cash|money|paid)?in|inflow|income|received|receipt|yougot|जमा)s?(amount|amt|cr)?$/,
   ],
   amount: [/^((txn|transaction|net)?(amount|amt)|रकम|राशि)$/],
-  type: [
-    /^(drcr|crdr|debitcredit|creditdebit|incomeexpense|inout)$/,
-    /^((txn|transaction|entry)?type|प्रकार)$/,
-  ],
+  type: [DR_CR_PATTERN, /^(incomeexpense|inout)$/, /^((txn|transaction|entry)?type|प्रकार)$/],
   balance: [/bal(ance)?$/],
   note: [
     /^notes?$/,
@@ -75,11 +74,13 @@ function parseHeaderRow(cells: string[], rowIndex: number): Header {
       patterns.flatMap(findIndexes),
     ]),
   ) as Header['columns']
-  // A Dr/Cr column that directly follows the balance describes the balance.
-  columns.type = columns.type.filter(
-    (index) => !columns.balance.includes(index - 1) || normalizedTitles[index]?.endsWith('type'),
-  )
   const [amountIndex = -1] = [...columns.debit, ...columns.amount]
+  // A Dr/Cr column that adjoins the balance, and not the amount, describes the balance.
+  columns.type = columns.type.filter((index) => {
+    const isAdjacent = (otherIndex: number): boolean => Math.abs(otherIndex - index) === 1
+    const isDrCr = DR_CR_PATTERN.test(normalizedTitles[index] ?? '')
+    return !isDrCr || isAdjacent(amountIndex) || !columns.balance.some(isAdjacent)
+  })
   return {
     rowIndex,
     cellCount: cells.length,

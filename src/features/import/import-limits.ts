@@ -2,6 +2,7 @@ import { AppError } from '@/lib/app-error'
 
 const MAX_FILE_BYTE_COUNT = 25 * 1024 * 1024
 const MAX_ROW_COUNT = 250_000
+const MAX_CELL_COUNT = 5_000_000
 
 /** The header must be among this many rows at the top of a file. */
 export const HEADER_SEARCH_ROW_COUNT = 100
@@ -24,14 +25,11 @@ export function checkRowCount(rowCount: number): void {
   }
 }
 
-/** Refuses a file by its number of `rowMarker` occurrences, before any row is parsed. */
-export function checkRowMarkerCount(text: string, rowMarker: string): void {
-  let rowCount = -HEADER_SEARCH_ROW_COUNT
-  for (
-    let index = text.indexOf(rowMarker);
-    index !== -1;
-    index = text.indexOf(rowMarker, index + 1)
-  ) {
-    checkRowCount(++rowCount)
+export function checkCellCount(cellCount: number): void {
+  if (cellCount > MAX_CELL_COUNT) {
+    throw new AppError(
+      'importTooManyCells',
+      `cellCount must be at most ${MAX_CELL_COUNT}, received ${cellCount}`,
+    )
   }
 }

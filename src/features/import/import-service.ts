@@ -3,7 +3,8 @@ import type { Category, EntryType } from '@/db/schema'
 import { type AlertingResult, claimBudgetAlerts } from '@/features/budgets/budget-service'
 import { listCategoryNameKeys } from '@/features/categories/category-name'
 import { insertCategories, listCategories } from '@/features/categories/category-store'
-import { forEachEntryBatch, sumEntries } from '@/features/entries/entry-list-store'
+import { forEachEntryBatch } from '@/features/entries/entry-list-store'
+import { sumEntries } from '@/features/entries/totals-store'
 import { type EntryValues, insertEntries } from '@/features/entries/entry-store'
 import { AppError, withErrorCode } from '@/lib/app-error'
 import { groupBy } from '@/lib/collections'
@@ -14,6 +15,7 @@ import { normalizeText } from '@/lib/text'
 import { getAccentByIndex } from '@/lib/theme'
 import categoryStrings from '@/locales/en/categories.json'
 
+import { hashImportedRow } from './import-hash'
 import type { ParsedEntry } from './parsed-file'
 
 const MAX_NEW_CATEGORY_COUNT = 200
@@ -30,25 +32,18 @@ export interface ImportInput {
 }
 
 export interface ImportPlan {
-  newEntries: (EntryValues & { importKey: string })[]
+  newEntries: (EntryValues & { importHash: number })[]
   newCategories: Category[]
   /** The number of the file's entries that the book already has. */
   duplicateCount: number
 }
 
-type KeyedEntry = ParsedEntry & { importKey: string }
+type HashedEntry = ParsedEntry & { importHash: number }
 
 export function getDateRange(entries: Pick<ParsedEntry, 'date'>[]): DateRange | null {
   const dates = [...new Set(entries.map((entry) => entry.date))].sort()
   const [startDate, endDate] = [dates.at(0), dates.at(-1)]
   return startDate && endDate ? { startDate, endDate } : null
-}
-
-function createImportKey(
-  { date, type, amountMinor, note }: Omit<ParsedEntry, 'category'>,
-  categoryKey: string,
-): string {
-  return `${date}|${type}|${amountMinor}|${categoryKey}|${note}`
 }
 
 /**
@@ -59,30 +54,30 @@ async function removeDuplicates(
   reader: Reader,
   { bookId, entries, reportProgress }: ImportInput,
   categories: Category[],
-): Promise<KeyedEntry[]> {
-  const keyedEntries = entries.map((entry) => {
+): Promise<HashedEntry[]> {
+  const hashedEntries = entries.map((entry) => {
     const category = entry.category || FALLBACK_CATEGORY_NAMES[entry.type]
-    return { ...entry, category, importKey: createImportKey(entry, normalizeText(category)) }
+    return { ...entry, category, importHash: hashImportedRow(entry, normalizeText(category)) }
   })
-  const unmatchedByKey = groupBy(keyedEntries, (entry) => entry.importKey)
+  const unmatchedByHash = groupBy(hashedEntries, (entry): number | null => entry.importHash)
   const nameKeysById = new Map(
     categories.map((category) => [category.id, listCategoryNameKeys(category)]),
   )
-  const duplicates = new Set<KeyedEntry | undefined>()
+  const duplicates = new Set<HashedEntry | undefined>()
 
   await forEachEntryBatch(reader, { bookId, range: getDateRange(entries) }, (storedEntries) => {
     for (const stored of storedEntries) {
-      const currentKeys = (nameKeysById.get(stored.categoryId) ?? []).map((nameKey) =>
-        createImportKey(stored, nameKey),
+      const currentHashes = (nameKeysById.get(stored.categoryId) ?? []).map((nameKey) =>
+        hashImportedRow(stored, nameKey),
       )
-      const matches = [stored.importKey ?? '', ...currentKeys]
-        .map((key) => unmatchedByKey.get(key))
+      const matches = [stored.importHash, ...currentHashes]
+        .map((hash) => unmatchedByHash.get(hash))
         .find((group) => group?.length)
       duplicates.add(matches?.pop())
     }
     return reportProgress(Math.min(1, duplicates.size / entries.length))
   })
-  return keyedEntries.filter((entry) => !duplicates.has(entry))
+  return hashedEntries.filter((entry) => !duplicates.has(entry))
 }
 
 /** Works out what an import would write, and writes nothing. */

@@ -75,7 +75,7 @@ it('refuses a sheet with too many rows', async () => {
 it('refuses a sparse sheet that spans too many cells', async () => {
   await expect(
     parseWorkbook([createRow(200_000, [createTextCell('x')], ['XFD'])]),
-  ).rejects.toMatchObject({ code: 'importWorkbookTooLarge' })
+  ).rejects.toMatchObject({ code: 'importTooManyCells' })
 })
 
 it('refuses an archive that inflates beyond the limit', async () => {

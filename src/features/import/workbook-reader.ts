@@ -4,10 +4,9 @@ import readXlsxFile from 'read-excel-file/universal'
 import { AppError } from '@/lib/app-error'
 
 import { findHeader, type Table } from './header'
-import { checkRowCount, HEADER_SEARCH_ROW_COUNT } from './import-limits'
+import { checkCellCount, checkRowCount, HEADER_SEARCH_ROW_COUNT } from './import-limits'
 
 const MAX_INFLATED_BYTE_COUNT = 100 * 1024 * 1024
-const MAX_CELL_COUNT = 10_000_000
 
 // Excel keeps 15 significant digits; any further ones are binary rounding noise.
 const SPREADSHEET_PRECISION = 15
@@ -43,12 +42,7 @@ function checkSheetExtent(sheetXml: string): void {
     columnCount = Math.max(columnCount, columnNumber)
   }
   checkRowCount(rowCount - HEADER_SEARCH_ROW_COUNT)
-  if (rowCount * columnCount > MAX_CELL_COUNT) {
-    throw new AppError(
-      'importWorkbookTooLarge',
-      `A sheet spans ${rowCount} rows and ${columnCount} columns`,
-    )
-  }
+  checkCellCount(rowCount * columnCount)
 }
 
 function formatCell(value: unknown): string {

@@ -1,6 +1,6 @@
 import { beforeAll, expect, it } from 'vitest'
 
-import { getNetMinor } from '@/features/entries/totals-store'
+import { getNetMinor } from '@/features/entries/totals'
 import { createTestBook, THIS_MONTH } from '@test/support/test-book'
 
 import { getMonthReport } from './report-service'

@@ -1,11 +1,7 @@
 import type { Reader } from '@/db/database'
 import { type CategoryTotal, listCategoryTotals } from '@/features/entries/category-totals'
-import {
-  listMonthTotals,
-  type MonthTotals,
-  type Totals,
-  ZERO_TOTALS,
-} from '@/features/entries/totals-store'
+import { type MonthTotals, type Totals, ZERO_TOTALS } from '@/features/entries/totals'
+import { listMonthTotals } from '@/features/entries/totals-store'
 import { getMonthRange, listMonthsEndingAt, type Month } from '@/lib/months'
 
 const TREND_MONTH_COUNT = 6

@@ -9,6 +9,7 @@ const MAX_TYPED_LINE_COUNT = 8
 function getCharacterWidth(character: string): number {
   if (/[MWmw@%]/.test(character)) return 0.96
   if (/[ .,:;'|ilj]/.test(character)) return 0.32
+  if (/[frt()\u0900-\u0903\u093A-\u094D]/.test(character)) return 0.42
   if (/[a-z0-9₹]/.test(character)) return 0.62
   return character < '\u0980' ? 0.76 : 1.25
 }

@@ -6,7 +6,7 @@ import { MAX_DATE, MIN_DATE, toLocalDate, toLocalNoon } from '@/lib/dates'
 
 import type { DatePicker, DatePickerProps } from '../platform'
 
-function AndroidDateDialog({ value, onSelect, onDismiss }: DatePickerProps): ReactNode {
+export function AndroidDateDialog({ value, onSelect, onDismiss }: DatePickerProps): ReactNode {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
@@ -36,7 +36,7 @@ function AndroidDateDialog({ value, onSelect, onDismiss }: DatePickerProps): Rea
   return null
 }
 
-function IosInlinePicker({ value, language, theme, onSelect }: DatePickerProps): ReactNode {
+export function IosInlinePicker({ value, language, theme, onSelect }: DatePickerProps): ReactNode {
   return (
     <DateTimePicker
       mode="date"

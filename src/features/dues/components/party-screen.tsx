@@ -25,6 +25,7 @@ import type { StatementLine } from '../party-statement'
 import { useDue, usePartyStatement } from '../use-dues'
 import { PaymentRow } from './payment-row'
 import { PaymentSheet } from './payment-sheet'
+import { ReminderSheet } from './reminder-sheet'
 
 /** The route names the party by one of its dues, which keeps the user's text out of the URL. */
 export function PartyScreen(): ReactNode {

@@ -16,7 +16,7 @@ import { formatDate } from '@/lib/date-format'
 import { useToday } from '@/platform/today'
 
 import { EMPTY_FILTER, type EntryFilter, isFilterActive } from '../entry-filter'
-import { getNetMinor } from '../totals-store'
+import { getNetMinor } from '../totals'
 import { useBookOverview, useDayBookEntries } from '../use-entries'
 import { useEntryFilter } from '../use-entry-filter'
 import { DayBookToolbar } from './day-book-toolbar'

@@ -13,7 +13,7 @@ import { SPACE } from '@/lib/theme'
 
 import type { DayBookEntry } from '../day-book-service'
 import { formatTags } from '../tags'
-import { getSignedAmount } from '../totals-store'
+import { getSignedAmount } from '../totals'
 import { TotalsHeader } from './totals-header'
 
 interface EntryRowProps {

@@ -6,7 +6,7 @@ import { Column, Row, SplitRow } from '@/components/layout/flex'
 import { Text } from '@/components/ui/text'
 import { useFormatMoney } from '@/features/books/use-books'
 
-import { getNetMinor, type Totals } from '../totals-store'
+import { getNetMinor, type Totals } from '../totals'
 
 /** In, out and net of a day or of a filter. */
 export function TotalsHeader({ title, totals }: { title: string; totals: Totals }): ReactNode {

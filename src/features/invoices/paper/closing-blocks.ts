@@ -40,9 +40,9 @@ function createRateRows({ document, totals: { rates }, currency }: PricedDocumen
       title: label,
       texts: rates.map(
         (rate) =>
-          `${formatMoney(rate[amountKey], currency)}\n@ ${rate.gstRate / components.length}%`,
+          `${formatMoney(rate[amountKey], currency)} (${rate.gstRate / components.length}%)`,
       ),
-      minWidth: 96,
+      minWidth: 120,
       isNumeric: true,
     })),
   ]

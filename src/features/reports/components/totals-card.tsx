@@ -5,7 +5,7 @@ import { ListRow } from '@/components/data/list-row'
 import { RowCard } from '@/components/layout/card'
 import { useLanguage } from '@/components/theme/appearance'
 import { useFormatMoney } from '@/features/books/use-books'
-import { getNetMinor, type Totals } from '@/features/entries/totals-store'
+import { getNetMinor, type Totals } from '@/features/entries/totals'
 import { formatMonth } from '@/lib/date-format'
 import { shiftMonth } from '@/lib/months'
 
