@@ -102,6 +102,28 @@ describe('once unlocked', () => {
     expect(screen.getByLabelText('Amount: ₹120.00')).toBeVisible()
   })
 
+  describe('and locked again while a PDF is rendered', () => {
+    beforeEach(async () => {
+      app.platform.printer.writePdf.mockImplementation(
+        () => new Promise((resolve) => setTimeout(resolve, 5000)),
+      )
+      await openTab('More')
+      await pressButton('Export')
+      await pressButton('Export and share')
+      await app.spendInBackground(61_000)
+    })
+
+    it('opens no share sheet above the lock', () => {
+      expect(app.platform.sharing.shareFile).not.toHaveBeenCalled()
+    })
+
+    it('opens the share sheet after the unlock', async () => {
+      await enterPin(PIN)
+
+      expect(app.platform.sharing.shareFile).toHaveBeenCalledTimes(1)
+    })
+  })
+
   describe('and locked again over an open sheet', () => {
     beforeEach(async () => {
       await pressButton('Shop, switch book')

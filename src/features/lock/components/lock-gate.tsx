@@ -10,6 +10,7 @@ import { usePlatform } from '@/platform/use-platform'
 
 import { shouldLock, type Timestamp } from '../lock-timing'
 import { useLockState } from '../use-lock'
+import { HandoffGuard } from './handoff-guard'
 import { LockScreen } from './lock-screen'
 
 /**
@@ -57,7 +58,7 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
         collapsable={false}
         style={[styles.content, isCovered && styles.coveredContent]}
       >
-        {phase !== 'coldStart' && children}
+        {phase !== 'coldStart' && <HandoffGuard isCovered={isCovered}>{children}</HandoffGuard>}
       </View>
       {isCovered && (
         <View style={[StyleSheet.absoluteFill, styles.cover]}>
