@@ -28,6 +28,14 @@ export const SETTINGS_TOURS: Record<string, Tour> = {
     await captureScreen('top')
     await scrollToEnd(app)
     await captureScreen('bottom')
+    for (const [name, label] of [
+      ['theme', t('settings.theme')],
+      ['current-pin', t('lock.changePin')],
+    ] as const) {
+      await app.pressButton(matchStart(label))
+      await captureScreen(name)
+      await app.pressButton(t('common.close'))
+    }
     await app.pressButton(matchStart(t('settings.seller.title')))
     await captureScreen('seller')
     await app.page.goto('/')

@@ -22,6 +22,9 @@ interface DatabaseSession {
 export const [DatabaseContext, useDatabaseSession] =
   createRequiredContext<DatabaseSession>('DatabaseContext')
 
+/** The key of the query for the settings, the lock and Pro state, and the active book. */
+export const APP_DATA_KEY = 'app-data'
+
 interface ReadOptions {
   /**
    * Arguments that narrow the data under `key`, such as a filter or a month. While only they
@@ -80,7 +83,6 @@ export function usePagedQuery<Item>(
     initialPageParam: null as Cursor | null,
     getNextPageParam: (lastPage: Page<Item>) => lastPage.nextCursor,
     select: flattenPages<Item>,
-    meta: { isPaged: true },
   })
   const loadNextPage = useCallback(() => {
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false })
@@ -88,38 +90,39 @@ export function usePagedQuery<Item>(
   return { data, error, refetch, loadNextPage }
 }
 
-/** Returns a function that re-reads every query. Reads are cheap, so nothing tracks which are stale. */
-export function useRefreshQueries(): () => Promise<void> {
-  const queryClient = useQueryClient()
-  return useCallback(async () => {
-    const singleQueries = queryClient.invalidateQueries({
-      predicate: (query) => !query.meta?.isPaged,
-    })
-    // A long list re-reads every loaded page, which a save must not wait for.
-    void queryClient.invalidateQueries({ predicate: (query) => query.meta?.isPaged === true })
-    await singleQueries
-  }, [queryClient])
+interface WriteOptions {
+  /** Skips re-reading every other query. */
+  changesOnlyAppData?: boolean
 }
 
-/** Returns a function that runs `work` in one transaction and then refreshes the screens. */
-export function useWrite(): Write {
+/**
+ * Returns a function that runs `work` in one transaction and then re-reads every query; reads are
+ * cheap, so nothing tracks which are stale. It waits only for the app data, which guards routes.
+ */
+export function useWrite({ changesOnlyAppData = false }: WriteOptions = {}): Write {
   const { database, getNow } = useDatabaseSession()
-  const refreshQueries = useRefreshQueries()
+  const queryClient = useQueryClient()
   return useCallback(
     async (work) => {
       const result = await database.write((transaction) => work(transaction, getNow()))
-      await refreshQueries()
+      await queryClient.invalidateQueries({ queryKey: [APP_DATA_KEY] })
+      if (!changesOnlyAppData) {
+        void queryClient.invalidateQueries({
+          predicate: (query) => query.queryKey[0] !== APP_DATA_KEY,
+        })
+      }
       return result
     },
-    [database, getNow, refreshQueries],
+    [database, getNow, queryClient, changesOnlyAppData],
   )
 }
 
 /** Binds a service function to `useWrite`, leaving its input as the only argument. */
 export function useCommand<Input, Result>(
   command: (transaction: Transaction, input: Input, now: Date) => Promise<Result>,
+  options?: WriteOptions,
 ): (input: Input) => Promise<Result> {
-  const write = useWrite()
+  const write = useWrite(options)
   return useCallback(
     (input) => write((transaction, now) => command(transaction, input, now)),
     [write, command],

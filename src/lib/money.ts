@@ -1,6 +1,6 @@
 import { type CurrencyCode, getCurrencySymbol, getMinorUnitDigits } from './currency'
 
-export const MINUS_SIGN = '\u2212'
+const MINUS_SIGN = '\u2212'
 
 const MAX_AMOUNT_HUNDREDTHS = 99_99_99_999_99
 

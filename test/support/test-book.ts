@@ -21,7 +21,7 @@ export const TODAY = '2027-01-10'
 export const THIS_MONTH = '2027-01'
 
 // Synthetic GSTINs with valid check characters.
-export const KARNATAKA_GSTIN = '29ZZZPZ0001Z1Z5'
+const KARNATAKA_GSTIN = '29ZZZPZ0001Z1Z5'
 export const CHANDIGARH_GSTIN = '04ZZZFZ0003Z2ZZ'
 export const DELHI_GSTIN = '07ZZZCZ0005ZAZP'
 

@@ -82,6 +82,17 @@ it('refuses an amount below what has been paid', async () => {
   await expect(edit).rejects.toMatchObject({ code: 'belowPaid' })
 })
 
+it('refuses to reverse the direction of a due with payments', async () => {
+  const due = await book.addDue()
+  await payDue(due, 400_00)
+  const edit = book.runCommand(saveDue, {
+    bookId: book.id,
+    dueId: due.id,
+    values: { ...due, direction: 'owe' },
+  })
+  await expect(edit).rejects.toMatchObject({ code: 'directionFixed' })
+})
+
 it('refuses to delete the due of an invoice', async () => {
   await book.setSeller()
   const due = await book.runQuery(findInvoiceDue, (await book.addInvoice()).id)

@@ -24,7 +24,14 @@ export async function saveDue(
   { bookId, dueId, values }: DueInput,
   now: Date,
 ): Promise<string> {
-  const paidMinor = dueId === undefined ? 0 : (await getEditableDue(transaction, dueId)).paidMinor
+  const storedDue = dueId === undefined ? null : await getEditableDue(transaction, dueId)
+  const paidMinor = storedDue?.paidMinor ?? 0
+  if (paidMinor > 0 && values.direction !== storedDue?.direction) {
+    throw new AppError(
+      'directionFixed',
+      `direction of due ${dueId} cannot change while it has payments`,
+    )
+  }
   if (values.amountMinor < paidMinor) {
     throw new AppError(
       'belowPaid',

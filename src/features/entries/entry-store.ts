@@ -22,7 +22,6 @@ export interface EntryValues {
 export interface Entry extends EntryValues {
   id: string
   sequence: number
-  importHash: number | null
 }
 
 interface NewEntry extends EntryValues {
@@ -30,7 +29,7 @@ interface NewEntry extends EntryValues {
   importHash?: number
 }
 
-export const ENTRY_COLUMNS = {
+const ENTRY_COLUMNS = {
   id: entries.id,
   sequence: entries.sequence,
   type: entries.type,
@@ -39,7 +38,6 @@ export const ENTRY_COLUMNS = {
   categoryId: entries.categoryId,
   tags: entries.tags,
   note: entries.note,
-  importHash: entries.importHash,
 }
 
 // Suggestions come from a fixed number of entries, so their cost does not grow with the book.

@@ -1,6 +1,6 @@
 import type { Reader } from '@/db/database'
 import { getCategoryNames } from '@/features/categories/category-store'
-import { forEachEntryBatch } from '@/features/entries/entry-list-store'
+import { createEntryTupleReader } from '@/features/entries/entry-list-store'
 import { escapeCsvText } from '@/lib/csv'
 import { getMinorUnitDigits } from '@/lib/currency'
 import { formatPlainAmount } from '@/lib/money'
@@ -9,6 +9,14 @@ import type { ExportRequest, WriteRows } from './export-request'
 
 const ENTRY_HEADER = ['date', 'type', 'category', 'tags', 'note', 'amount']
 const BOOK_HEADER = ['book', 'currency']
+
+const exportedEntries = createEntryTupleReader([
+  'type',
+  'categoryId',
+  'tags',
+  'note',
+  'amountMinor',
+])
 
 /** Writes a header and one row for each entry, oldest first. Several books add two columns. */
 export async function writeEntryCsv(
@@ -21,17 +29,18 @@ export async function writeEntryCsv(
 
   for (const book of books) {
     const categoryNames = await getCategoryNames(reader, book.id, language)
+    const categoryCells = new Map([...categoryNames].map(([id, name]) => [id, escapeCsvText(name)]))
     const minorUnitDigits = getMinorUnitDigits(book.currency)
     const bookCells = hasBookColumns ? [escapeCsvText(book.name), book.currency] : []
-    await forEachEntryBatch(reader, { bookId: book.id, range }, (entries) =>
+    await exportedEntries.forEachBatch(reader, { bookId: book.id, range }, (tuples) =>
       writeRows(
-        entries.map((entry) => [
-          entry.date,
-          entry.type,
-          escapeCsvText(categoryNames.get(entry.categoryId) ?? ''),
-          escapeCsvText(entry.tags.join(';')),
-          escapeCsvText(entry.note),
-          formatPlainAmount(entry.amountMinor, minorUnitDigits),
+        tuples.map(([date, , type, categoryId, tags, note, amountMinor]) => [
+          date,
+          type,
+          categoryCells.get(categoryId) ?? '',
+          escapeCsvText(tags.join(';')),
+          escapeCsvText(note),
+          formatPlainAmount(amountMinor, minorUnitDigits),
           ...bookCells,
         ]),
       ),

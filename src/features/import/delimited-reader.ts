@@ -1,7 +1,7 @@
 import Papa from 'papaparse'
 
-import { AppError } from '@/lib/app-error'
-import type { ReportProgress } from '@/lib/progress'
+import { AppError, withErrorCode } from '@/lib/app-error'
+import { type ReportProgress, scaleProgress } from '@/lib/progress'
 
 import { findHeader, type Table } from './header'
 import { checkCellCount, checkRowCount, HEADER_SEARCH_ROW_COUNT } from './import-limits'
@@ -14,23 +14,24 @@ interface Dialect {
   newline: '\n' | '\r'
 }
 
-function decodeText(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes)
-  } catch (cause) {
-    throw new AppError('importNotUtf8', 'bytes is not valid UTF-8', { cause })
+/** Decodes in chunks, because the phone's TextDecoder is written in JavaScript and would block. */
+async function decodeText(bytes: Uint8Array, reportProgress: ReportProgress): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true })
+  let text = ''
+  for (let startIndex = 0; startIndex < bytes.length; startIndex += CHUNK_LENGTH) {
+    await reportProgress(startIndex / bytes.length)
+    text += decoder.decode(bytes.subarray(startIndex, startIndex + CHUNK_LENGTH), { stream: true })
   }
+  return text + decoder.decode()
 }
 
-/** Sizes a file without splitting it, so that one past a limit is refused in constant memory. */
-function countOccurrences(text: string, character: string): number {
+/** Sizes a file by an ASCII `character`, so that one past a limit is refused before it is split. */
+function countOccurrences(bytes: Uint8Array, character: string): number {
+  const byte = character.charCodeAt(0)
   let count = 0
-  for (
-    let index = text.indexOf(character);
-    index !== -1;
-    index = text.indexOf(character, index + 1)
-  )
+  for (let index = bytes.indexOf(byte); index !== -1; index = bytes.indexOf(byte, index + 1)) {
     count += 1
+  }
   return count
 }
 
@@ -68,10 +69,13 @@ export async function readDelimitedTable(
   bytes: Uint8Array,
   reportProgress: ReportProgress,
 ): Promise<Table | undefined> {
-  const text = decodeText(bytes)
   // Splitting at LF also reads CRLF and a mix of the two, because cells are trimmed.
-  const newline = text.includes('\n') ? '\n' : '\r'
-  checkRowCount(countOccurrences(text, newline) - HEADER_SEARCH_ROW_COUNT)
+  const newline = bytes.includes('\n'.charCodeAt(0)) ? '\n' : '\r'
+  checkRowCount(countOccurrences(bytes, newline) - HEADER_SEARCH_ROW_COUNT)
+  const text = await withErrorCode(
+    'importNotUtf8',
+    decodeText(bytes, scaleProgress(reportProgress, 0, 0.5)),
+  )
 
   for (const delimiter of DELIMITERS) {
     const { data: firstRows } = Papa.parse<string[]>(text.slice(0, CHUNK_LENGTH), {
@@ -81,8 +85,11 @@ export async function readDelimitedTable(
     })
     const header = findHeader(firstRows)
     if (!header) continue
-    checkCellCount(countOccurrences(text, delimiter))
-    return { header, rows: await parseRows(text, { delimiter, newline }, reportProgress) }
+    checkCellCount(countOccurrences(bytes, delimiter))
+    return {
+      header,
+      rows: await parseRows(text, { delimiter, newline }, scaleProgress(reportProgress, 0.5, 1)),
+    }
   }
   return undefined
 }

@@ -3,7 +3,7 @@ import type { Category, EntryType } from '@/db/schema'
 import { type AlertingResult, claimBudgetAlerts } from '@/features/budgets/budget-service'
 import { listCategoryNameKeys } from '@/features/categories/category-name'
 import { insertCategories, listCategories } from '@/features/categories/category-store'
-import { forEachEntryBatch } from '@/features/entries/entry-list-store'
+import { createEntryTupleReader } from '@/features/entries/entry-list-store'
 import { sumEntries } from '@/features/entries/totals-store'
 import { type EntryValues, insertEntries } from '@/features/entries/entry-store'
 import { AppError, withErrorCode } from '@/lib/app-error'
@@ -24,6 +24,14 @@ const FALLBACK_CATEGORY_NAMES: Record<EntryType, string> = {
   expense: categoryStrings.defaults.otherExpense,
   income: categoryStrings.defaults.otherIncome,
 }
+
+const storedEntries = createEntryTupleReader([
+  'type',
+  'amountMinor',
+  'note',
+  'categoryId',
+  'importHash',
+])
 
 export interface ImportInput {
   bookId: string
@@ -65,12 +73,12 @@ async function removeDuplicates(
   )
   const duplicates = new Set<HashedEntry | undefined>()
 
-  await forEachEntryBatch(reader, { bookId, range: getDateRange(entries) }, (storedEntries) => {
-    for (const stored of storedEntries) {
-      const currentHashes = (nameKeysById.get(stored.categoryId) ?? []).map((nameKey) =>
-        hashImportedRow(stored, nameKey),
+  await storedEntries.forEachBatch(reader, { bookId, range: getDateRange(entries) }, (tuples) => {
+    for (const [date, , type, amountMinor, note, categoryId, importHash] of tuples) {
+      const currentHashes = (nameKeysById.get(categoryId) ?? []).map((nameKey) =>
+        hashImportedRow({ date, type, amountMinor, note }, nameKey),
       )
-      const matches = [stored.importHash, ...currentHashes]
+      const matches = [importHash, ...currentHashes]
         .map((hash) => unmatchedByHash.get(hash))
         .find((group) => group?.length)
       duplicates.add(matches?.pop())

@@ -1,4 +1,4 @@
-import { unzipSync, type Unzipped, zipSync } from 'fflate'
+import { strFromU8, unzipSync, type Unzipped, zipSync } from 'fflate'
 import readXlsxFile from 'read-excel-file/universal'
 
 import { AppError } from '@/lib/app-error'
@@ -30,7 +30,9 @@ function inflateXmlFiles(bytes: Uint8Array): Unzipped {
 }
 
 /** The reader fills a whole rectangle up to the furthest cell, however few cells a sheet holds. */
-function checkSheetExtent(sheetXml: string): void {
+function checkSheetExtent(sheet: Uint8Array): void {
+  // Cell references are ASCII, and Latin-1 is much faster to decode than UTF-8.
+  const sheetXml = strFromU8(sheet, true)
   let rowCount = 0
   let columnCount = 0
   for (const [, letters = '', digits] of sheetXml.matchAll(/\sr=["']([A-Z]*)(\d+)["']/g)) {
@@ -56,7 +58,7 @@ function formatCell(value: unknown): string {
 export async function readWorkbookTable(bytes: Uint8Array): Promise<Table | undefined> {
   const files = inflateXmlFiles(bytes)
   for (const [name, content] of Object.entries(files)) {
-    if (name.includes('sheet')) checkSheetExtent(new TextDecoder().decode(content))
+    if (name.includes('sheet')) checkSheetExtent(content)
   }
   // The reader inflates large entries in a Worker, which the phone lacks, so it gets a stored archive.
   for (const sheet of await readXlsxFile(zipSync(files, { level: 0 }))) {

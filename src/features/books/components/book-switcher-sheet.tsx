@@ -21,7 +21,7 @@ export function BookSwitcherSheet(): ReactNode {
   const activeBook = useActiveBook()
   const booksQuery = useBooks()
   const openNewBookSheet = useOpenNewBookSheet()
-  const switchBook = useCommand(activateBook)
+  const switchBook = useCommand(activateBook, { changesOnlyAppData: true })
   const activation = useActionWithToast((bookId: string) => switchBook(bookId).then(closeSheet))
 
   function closeAndRun(action: () => unknown): void {

@@ -1,9 +1,17 @@
-import type { PropsWithChildren, ReactNode } from 'react'
+import { useFocusEffect } from 'expo-router'
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  startTransition,
+  useCallback,
+  useState,
+} from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Column, Row } from '@/components/layout/flex'
+import { HeaderPanel } from '@/components/layout/header-panel'
 import { useOpenSheet } from '@/components/sheets/sheet-provider'
 import { createThemedStyles } from '@/components/theme/appearance'
 import { Icon } from '@/components/ui/icon'
@@ -53,10 +61,26 @@ export function BookTabScreen({ accessory, children }: BookTabScreenProps): Reac
           )}
         </Row>
       </View>
-      <Column key={book.id} isFlexible>
-        {children}
-      </Column>
+      <TabContent key={book.id}>{children}</TabContent>
     </Column>
+  )
+}
+
+/** Mounts once its tab is focused, so that a tap paints at once and a book switch draws only one tab. */
+function TabContent({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles()
+  const [isMounted, setIsMounted] = useState(false)
+  useFocusEffect(
+    useCallback(() => {
+      if (!isMounted) startTransition(() => setIsMounted(true))
+    }, [isMounted]),
+  )
+
+  if (isMounted) return <Column isFlexible>{children}</Column>
+  return (
+    <HeaderPanel>
+      <View style={styles.summaryPlaceholder} />
+    </HeaderPanel>
   )
 }
 
@@ -75,4 +99,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   name: { flexShrink: 1 },
   caption: { flexShrink: 0 },
+  summaryPlaceholder: { height: 110 },
 }))

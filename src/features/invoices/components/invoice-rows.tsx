@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { joinDetails, ListRow } from '@/components/data/list-row'
@@ -12,8 +12,9 @@ import { formatQuantity, type InvoiceDocument } from '../invoice'
 import { MAX_LINE_COUNT } from '../invoice-form'
 import type { InvoiceTotals } from '../invoice-totals'
 
-// More than fill a screen. The rest of a long invoice is drawn after the first frame.
-const FIRST_FRAME_LINE_COUNT = 12
+// A longer invoice opens collapsed, which keeps it quick to draw and its totals within reach.
+const MAX_EXPANDED_LINE_COUNT = 20
+const COLLAPSED_LINE_COUNT = 10
 
 export function AddRow({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
   return (
@@ -73,10 +74,10 @@ export function LinesCard({
 }: LinesCardProps): ReactNode {
   const { t } = useTranslation()
   const formatMoney = useFormatMoney()
-  const visibleCount = useDeferredValue(MAX_LINE_COUNT, FIRST_FRAME_LINE_COUNT)
+  const [isCollapsed, setIsCollapsed] = useState(lines.length > MAX_EXPANDED_LINE_COUNT)
   return (
     <RowCard>
-      {lines.slice(0, visibleCount).map((line, index) => (
+      {(isCollapsed ? lines.slice(0, COLLAPSED_LINE_COUNT) : lines).map((line, index) => (
         <ListRow
           key={index}
           title={line.description}
@@ -88,7 +89,15 @@ export function LinesCard({
           onPress={onLinePress && (() => onLinePress(index))}
         />
       ))}
-      {onLinePress && lines.length < MAX_LINE_COUNT && (
+      {isCollapsed && (
+        <ListRow
+          title={t('invoices.showAllItems', { total: lines.length })}
+          titleColor="primary"
+          leading={<Icon name="chevron-down" size={22} color="primary" />}
+          onPress={() => setIsCollapsed(false)}
+        />
+      )}
+      {onLinePress && !isCollapsed && lines.length < MAX_LINE_COUNT && (
         <AddRow label={t('invoices.addItem')} onPress={() => onLinePress(lines.length)} />
       )}
     </RowCard>

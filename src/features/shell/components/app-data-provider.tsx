@@ -1,7 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react'
 
 import { useAppearance } from '@/components/theme/appearance'
-import { useDatabaseQuery } from '@/db/use-database'
+import { APP_DATA_KEY, useDatabaseQuery } from '@/db/use-database'
 import { findActiveBook } from '@/features/books/book-store'
 import { ActiveBookContext } from '@/features/books/use-books'
 import { getLockState } from '@/features/lock/lock-store'
@@ -16,7 +16,7 @@ import { useHideSplashScreen } from '../use-hide-splash-screen'
 /** Loads what every screen needs before its first frame. */
 export function AppDataProvider({ children }: PropsWithChildren): ReactNode {
   const { applyPreferences } = useAppearance()
-  const { data, error } = useDatabaseQuery(['app-data'], async (reader) => ({
+  const { data, error } = useDatabaseQuery([APP_DATA_KEY], async (reader) => ({
     settings: await getSettings(reader),
     lockState: await getLockState(reader),
     proState: await getProState(reader),

@@ -1,6 +1,6 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs'
 import { StatusBar } from 'expo-status-bar'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -35,39 +35,57 @@ export function TabsLayout(): ReactNode {
 }
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation()
   const styles = useStyles()
+  const selectedRouteName = state.routes[state.index]?.name
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ routeName, labelKey, icon }) => {
-        const isSelected = state.routes[state.index]?.name === routeName
-        const color = isSelected ? 'primary' : 'textSecondary'
-        return (
-          <Touchable
-            key={routeName}
-            role="tab"
-            aria-selected={isSelected}
-            style={styles.tab}
-            onPress={() => navigation.navigate(routeName)}
-          >
-            <View collapsable={false} style={[styles.pill, isSelected && styles.selectedPill]}>
-              <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
-            </View>
-            <Text
-              variant="micro"
-              weight={isSelected ? 'semibold' : 'medium'}
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            >
-              {t(`shell.tabs.${labelKey}`)}
-            </Text>
-          </Touchable>
-        )
-      })}
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.routeName}
+          tab={tab}
+          isSelected={tab.routeName === selectedRouteName}
+          navigation={navigation}
+        />
+      ))}
     </View>
   )
 }
+
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number]
+  isSelected: boolean
+}
+
+const TabButton = memo(function TabButton({
+  tab: { routeName, labelKey, icon },
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactNode {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const color = isSelected ? 'primary' : 'textSecondary'
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      style={styles.tab}
+      onPress={() => navigation.navigate(routeName)}
+    >
+      <View collapsable={false} style={[styles.pill, isSelected && styles.selectedPill]}>
+        <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
+      </View>
+      <Text
+        variant="micro"
+        weight={isSelected ? 'semibold' : 'medium'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
+        {t(`shell.tabs.${labelKey}`)}
+      </Text>
+    </Touchable>
+  )
+})
 
 const useStyles = createThemedStyles((colors) => ({
   bar: {
