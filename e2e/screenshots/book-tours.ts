@@ -33,6 +33,7 @@ export const BOOK_TOURS: Record<string, Tour> = {
     await app.pressButton(t('invoices.issue'))
     await captureScreen('gstin-required')
     await app.pressButton(t('invoices.issueWithoutGst'))
+    await app.getControl('button', t('invoices.markPaid')).waitFor()
     await captureScreen('invoice-issued')
     for (const action of ['correct', 'cancel'] as const) {
       await app.pressButton(t('common.moreActions'))
@@ -41,7 +42,8 @@ export const BOOK_TOURS: Record<string, Tour> = {
       await app.pressButton(t('common.close'))
     }
     await app.page.goto('/dues')
-    await app.getText(t('dues.empty.owed.title')).waitFor()
+    await app.chooseOption(t('dues.directions.owe'))
+    await app.getText(t('dues.empty.owe.title')).waitFor()
     await captureScreen('dues-empty')
     await app.page.goto('/export')
     await app.getText(t('errors.exportNoEntries')).waitFor()

@@ -47,7 +47,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.toast, { top: insets.top + SPACE.sm }]}>
+        <View style={[styles.toast, { top: insets.top + SPACE.xs }]}>
           <Icon name={TOAST_KINDS[toast.kind].icon} color={TOAST_KINDS[toast.kind].color} />
           <Text weight="medium" style={styles.message}>
             {toast.message}
@@ -70,8 +70,8 @@ export function useActionWithToast<Arguments extends unknown[]>(
 const useStyles = createThemedStyles((colors) => ({
   toast: {
     position: 'absolute',
-    alignSelf: 'center',
-    maxWidth: '92%',
+    left: SPACE.md,
+    right: SPACE.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
