@@ -26,6 +26,11 @@
 .phone div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: #fff !important;
 }
+/* A covered screen keeps its layout, as on a phone. Otherwise FlashList measures every row as 0 high. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 .phone input {
   text-overflow: ellipsis;
 }
