@@ -1,24 +1,21 @@
 import { eq, sql } from 'drizzle-orm'
 
 import type { Reader, Transaction } from '@/db/database'
-import { getRowId, sumIntegers } from '@/db/expressions'
+import { sumIntegers } from '@/db/expressions'
 import { prepareQuery } from '@/db/prepared-query'
 import { budgets, categories, type Category, monthlyTotals } from '@/db/schema'
 import type { Language } from '@/lib/language'
 
 import { getCategoryName } from './category-name'
 
+// Nearly every screen reads the categories, and one JSON text is faster to fetch than their rows.
+const categoriesAsJson = sql`json_group_array(json_object(
+  'id', id, 'bookId', book_id, 'kind', kind, 'name', name, 'defaultKey', default_key, 'icon', icon,
+  'color', color, 'archived', json(iif(archived, 'true', 'false'))) order by rowid)`
+
 const selectCategories = prepareQuery((reader) =>
   reader
-    .select()
-    .from(categories)
-    .where(eq(categories.bookId, sql.placeholder('bookId')))
-    .orderBy(getRowId(categories)),
-)
-
-const selectCategoryNames = prepareQuery((reader) =>
-  reader
-    .select({ id: categories.id, name: categories.name, defaultKey: categories.defaultKey })
+    .select({ categories: categoriesAsJson.mapWith((json): Category[] => JSON.parse(json)) })
     .from(categories)
     .where(eq(categories.bookId, sql.placeholder('bookId'))),
 )
@@ -34,8 +31,9 @@ const selectEntryCounts = prepareQuery((reader) =>
     .groupBy(monthlyTotals.categoryId),
 )
 
-export function listCategories(reader: Reader, bookId: string): Promise<Category[]> {
-  return selectCategories(reader, { bookId })
+export async function listCategories(reader: Reader, bookId: string): Promise<Category[]> {
+  const [row] = await selectCategories(reader, { bookId })
+  return row?.categories ?? []
 }
 
 /** Maps each category id of a book to its name in `language`. */
@@ -44,7 +42,7 @@ export async function getCategoryNames(
   bookId: string,
   language: Language,
 ): Promise<Map<string, string>> {
-  const rows = await selectCategoryNames(reader, { bookId })
+  const rows = await listCategories(reader, bookId)
   return new Map(rows.map((row) => [row.id, getCategoryName(row, language)]))
 }
 

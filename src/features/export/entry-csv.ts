@@ -1,5 +1,6 @@
 import type { Reader } from '@/db/database'
-import { getCategoryNames } from '@/features/categories/category-store'
+import { getCategoryName } from '@/features/categories/category-name'
+import { listCategories } from '@/features/categories/category-store'
 import { createEntryTupleReader } from '@/features/entries/entry-list-store'
 import { escapeCsvText } from '@/lib/csv'
 import { getMinorUnitDigits } from '@/lib/currency'
@@ -10,13 +11,7 @@ import type { ExportRequest, WriteRows } from './export-request'
 const ENTRY_HEADER = ['date', 'type', 'category', 'tags', 'note', 'amount']
 const BOOK_HEADER = ['book', 'currency']
 
-const exportedEntries = createEntryTupleReader([
-  'type',
-  'categoryId',
-  'tags',
-  'note',
-  'amountMinor',
-])
+const exportedEntries = createEntryTupleReader(['categoryId', 'tags', 'note', 'amountMinor'])
 
 /** Writes a header and one row for each entry, oldest first. Several books add two columns. */
 export async function writeEntryCsv(
@@ -28,15 +23,19 @@ export async function writeEntryCsv(
   await writeRows([hasBookColumns ? [...ENTRY_HEADER, ...BOOK_HEADER] : ENTRY_HEADER])
 
   for (const book of books) {
-    const categoryNames = await getCategoryNames(reader, book.id, language)
-    const categoryCells = new Map([...categoryNames].map(([id, name]) => [id, escapeCsvText(name)]))
+    // A category has one type, so these two cells are built once for each category.
+    const categoryCells = new Map(
+      (await listCategories(reader, book.id)).map((category) => [
+        category.id,
+        `${category.kind},${escapeCsvText(getCategoryName(category, language))}`,
+      ]),
+    )
     const minorUnitDigits = getMinorUnitDigits(book.currency)
     const bookCells = hasBookColumns ? [escapeCsvText(book.name), book.currency] : []
     await exportedEntries.forEachBatch(reader, { bookId: book.id, range }, (tuples) =>
       writeRows(
-        tuples.map(([date, , type, categoryId, tags, note, amountMinor]) => [
+        tuples.map(([date, , categoryId, tags, note, amountMinor]) => [
           date,
-          type,
           categoryCells.get(categoryId) ?? '',
           escapeCsvText(tags.join(';')),
           escapeCsvText(note),
