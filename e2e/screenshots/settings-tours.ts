@@ -99,6 +99,7 @@ export const SETTINGS_TOURS: Record<string, Tour> = {
     await app.pressButton(t('common.back'))
     await app.simulateCondition('database', 'unreadable')
     await app.openTab(t('shell.tabs.budgets'))
+    await app.getText(t('common.loadFailed')).waitFor()
     await captureScreen('error')
     await app.simulateCondition('database', 'slow')
     await app.openTab(t('shell.tabs.invoices'))
