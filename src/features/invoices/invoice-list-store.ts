@@ -31,8 +31,8 @@ export interface InvoiceSummary extends DueTotals {
   hasInvoices: boolean
 }
 
-/** Lists one page of invoices, the newest first. */
-export async function listInvoicePage(
+/** Lists one page of invoices with their stored totals, the newest first. */
+export async function listStoredInvoicePage(
   reader: Reader,
   { bookId, status, searchTerm }: InvoiceQuery,
   cursor: Cursor | null,

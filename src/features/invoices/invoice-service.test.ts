@@ -4,7 +4,8 @@ import { findInvoiceDue } from '@/features/dues/due-store'
 import { recordPayment, undoPayment } from '@/features/dues/payment-service'
 import { createContent, createLine, createTestBook, SELLER, TODAY } from '@test/support/test-book'
 
-import { getInvoiceSummary, listInvoicePage } from './invoice-list-store'
+import { listInvoicePage } from './invoice-list-service'
+import { getInvoiceSummary } from './invoice-list-store'
 import {
   cancelInvoice,
   correctInvoice,
@@ -152,6 +153,33 @@ describe('an issued invoice of ₹1,180', () => {
       null,
     )
     expect(items).toMatchObject([{ number: 'INV-0001' }])
+  })
+})
+
+describe('the listed total', () => {
+  async function getListedTotal() {
+    const query = { bookId: book.id, status: null, searchTerm: '' }
+    const { items } = await book.runQuery(listInvoicePage, query, null)
+    return items[0].totalMinor
+  }
+
+  it('of a draft loses its GST once the seller joins the composition scheme', async () => {
+    await book.addInvoice({}, saveDraft)
+    await book.setSeller({ isComposition: true })
+    expect(await getListedTotal()).toBe(1000_00)
+  })
+
+  it('of a draft gains its GST once the seller leaves the composition scheme', async () => {
+    await book.setSeller({ isComposition: true })
+    await book.addInvoice({}, saveDraft)
+    await book.setSeller({ isComposition: false })
+    expect(await getListedTotal()).toBe(1180_00)
+  })
+
+  it('of an issued invoice ignores a later change of scheme', async () => {
+    await book.addInvoice()
+    await book.setSeller({ isComposition: true })
+    expect(await getListedTotal()).toBe(1180_00)
   })
 })
 

@@ -1,27 +1,23 @@
 import type { Reader, Transaction } from '@/db/database'
-import type { Book, SellerProfile } from '@/db/schema'
+import type { Book } from '@/db/schema'
 import { getBook, isInvoicePrefixTaken, updateBook } from '@/features/books/book-store'
 import { deleteInvoiceDue, findInvoiceDue, upsertDue } from '@/features/dues/due-store'
 import { getSellerProfile } from '@/features/settings/seller-profile'
 import { getSettings } from '@/features/settings/settings-store'
 import { AppError, requireRecord } from '@/lib/app-error'
-import { getMinorUnitDigits } from '@/lib/currency'
+import { type CurrencyCode, getMinorUnitDigits } from '@/lib/currency'
 import { createId } from '@/lib/id'
 import { getMaxAmountMinor } from '@/lib/money'
 
-import { resolveTaxType } from './gst-rules'
-import {
-  formatNextInvoiceNumber,
-  getDueDate,
-  type Invoice,
-  type InvoiceContent,
-  type InvoiceDocument,
-} from './invoice'
+import { getDueDate, type Invoice, type InvoiceContent, type InvoiceDocument } from './invoice'
+import { createDraftDocument, createIssuedDocument } from './invoice-document'
 import {
   deleteInvoice,
+  findInvoiceNumber,
   listStoredInvoices,
   markInvoiceCancelled,
   type StoredInvoice,
+  type StoredTotals,
   writeInvoice,
 } from './invoice-store'
 import { getDocumentTotals } from './invoice-totals'
@@ -34,42 +30,12 @@ export interface InvoiceInput {
   content: InvoiceContent
 }
 
-/** A draft takes the book's next number and the current profile, or else the book's name. */
-export function createDraftDocument(
-  content: InvoiceContent,
-  profile: SellerProfile,
-  book: Book,
-): InvoiceDocument {
-  const seller = { ...profile, name: profile.name || book.name }
-  const taxType = resolveTaxType({ seller, content }, { isDraft: true })
-  return {
-    status: 'draft',
-    number: formatNextInvoiceNumber(book),
-    seller,
-    taxType,
-    paidMinor: 0,
-    content,
-  }
-}
-
-/** Gives `content` the number and seller of `document`, as an issued invoice. */
-export function createIssuedDocument(
-  { number, seller }: InvoiceDocument,
-  content: InvoiceContent,
-): InvoiceDocument {
-  const taxType = resolveTaxType({ seller, content }, { isDraft: false })
-  return { status: 'issued', number, seller, taxType, paidMinor: 0, content }
-}
-
 async function loadDraftDocument(
   reader: Reader,
-  { bookId, content }: InvoiceInput,
+  book: Book,
+  content: InvoiceContent,
 ): Promise<InvoiceDocument> {
-  return createDraftDocument(
-    content,
-    getSellerProfile(await getSettings(reader)),
-    await getBook(reader, bookId),
-  )
+  return createDraftDocument(content, getSellerProfile(await getSettings(reader)), book)
 }
 
 export function isNumbered(invoice: StoredInvoice): invoice is StoredInvoice & Invoice {
@@ -79,17 +45,17 @@ export function isNumbered(invoice: StoredInvoice): invoice is StoredInvoice & I
 export async function getInvoice(reader: Reader, invoiceId: string): Promise<Invoice> {
   const [storedInvoice] = await listStoredInvoices(reader, [invoiceId])
   const invoice = requireRecord(storedInvoice, invoiceId)
-  return isNumbered(invoice)
-    ? invoice
-    : { id: invoiceId, ...(await loadDraftDocument(reader, invoice)) }
+  if (isNumbered(invoice)) return invoice
+  const book = await getBook(reader, invoice.bookId)
+  return { id: invoiceId, ...(await loadDraftDocument(reader, book, invoice.content)) }
 }
 
 async function requireUnnumbered(reader: Reader, invoiceId: string): Promise<void> {
-  const [invoice] = await listStoredInvoices(reader, [invoiceId])
-  if (invoice && isNumbered(invoice)) {
+  const number = await findInvoiceNumber(reader, invoiceId)
+  if (number !== null) {
     throw new AppError(
       'invoiceNotEditable',
-      `status of invoice ${invoiceId} must be draft, received ${invoice.status}`,
+      `number of invoice ${invoiceId} must be null, received ${number}`,
     )
   }
 }
@@ -137,14 +103,8 @@ async function syncDue(
   )
 }
 
-async function storeDocument(
-  transaction: Transaction,
-  input: InvoiceInput,
-  document: InvoiceDocument,
-  now: Date,
-): Promise<void> {
-  const { id, bookId, content } = input
-  const { currency } = await getBook(transaction, bookId)
+/** Throws when the total exceeds the largest amount of `currency`. */
+function createStoredTotals(document: InvoiceDocument, currency: CurrencyCode): StoredTotals {
   const { subtotalMinor, gstMinor, totalMinor } = getDocumentTotals(document)
   if (totalMinor > getMaxAmountMinor(getMinorUnitDigits(currency))) {
     throw new AppError(
@@ -152,57 +112,76 @@ async function storeDocument(
       `totalMinor exceeds the largest amount, received ${totalMinor}`,
     )
   }
-  const header = { id, bookId, taxType: document.taxType, subtotalMinor, gstMinor, totalMinor }
-  if (document.status === 'draft') {
-    return writeInvoice(
-      transaction,
-      { ...header, status: 'draft', number: null, seller: null },
-      content,
-      now,
-    )
-  }
-  const problem = findIssueProblem(document, currency)
-  if (problem)
+  return { taxType: document.taxType, subtotalMinor, gstMinor, totalMinor }
+}
+
+async function storeIssuedInvoice(
+  transaction: Transaction,
+  book: Book,
+  invoice: Invoice,
+  now: Date,
+): Promise<void> {
+  const { id, number, seller, content } = invoice
+  const totals = createStoredTotals(invoice, book.currency)
+  const problem = findIssueProblem(invoice, book.currency)
+  if (problem) {
     throw new AppError('invoiceIncomplete', `Invoice ${id} cannot be issued: ${problem.kind}`)
+  }
   await writeInvoice(
     transaction,
-    { ...header, status: 'issued', number: document.number, seller: document.seller },
+    { ...totals, id, bookId: book.id, status: 'issued', number, seller },
     content,
     now,
   )
-  await syncDue(transaction, input, totalMinor, now)
+  await syncDue(transaction, { id, bookId: book.id, content }, totals.totalMinor, now)
 }
 
 export async function saveDraft(
   transaction: Transaction,
-  input: InvoiceInput,
+  { id, bookId, content }: InvoiceInput,
   now: Date,
 ): Promise<void> {
-  await requireUnnumbered(transaction, input.id)
-  await storeDocument(transaction, input, await loadDraftDocument(transaction, input), now)
+  await requireUnnumbered(transaction, id)
+  const book = await getBook(transaction, bookId)
+  const totals = createStoredTotals(
+    await loadDraftDocument(transaction, book, content),
+    book.currency,
+  )
+  await writeInvoice(
+    transaction,
+    { ...totals, id, bookId, status: 'draft', number: null, seller: null },
+    content,
+    now,
+  )
 }
 
 /** Fixes the number, copies the seller's details and creates the due, all in one transaction. */
 export async function issueInvoice(
   transaction: Transaction,
-  input: InvoiceInput,
+  { id, bookId, content }: InvoiceInput,
   now: Date,
 ): Promise<void> {
-  await requireUnnumbered(transaction, input.id)
-  const draft = await loadDraftDocument(transaction, input)
-  await storeDocument(transaction, input, createIssuedDocument(draft, input.content), now)
-  const { nextInvoiceSequence } = await getBook(transaction, input.bookId)
-  await updateBook(transaction, input.bookId, { nextInvoiceSequence: nextInvoiceSequence + 1 })
+  await requireUnnumbered(transaction, id)
+  const book = await getBook(transaction, bookId)
+  const draft = await loadDraftDocument(transaction, book, content)
+  await storeIssuedInvoice(transaction, book, { id, ...createIssuedDocument(draft, content) }, now)
+  await updateBook(transaction, bookId, { nextInvoiceSequence: book.nextInvoiceSequence + 1 })
 }
 
 /** Replaces the content of an issued, unpaid invoice. Its number and seller stay. */
 export async function correctInvoice(
   transaction: Transaction,
-  input: InvoiceInput,
+  { id, bookId, content }: InvoiceInput,
   now: Date,
 ): Promise<void> {
-  const invoice = await getUnpaidIssuedInvoice(transaction, input.id)
-  await storeDocument(transaction, input, createIssuedDocument(invoice, input.content), now)
+  const invoice = await getUnpaidIssuedInvoice(transaction, id)
+  const book = await getBook(transaction, bookId)
+  await storeIssuedInvoice(
+    transaction,
+    book,
+    { id, ...createIssuedDocument(invoice, content) },
+    now,
+  )
 }
 
 export async function cancelInvoice(transaction: Transaction, invoiceId: string): Promise<void> {

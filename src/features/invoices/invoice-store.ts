@@ -16,18 +16,11 @@ type InvoiceRow = typeof invoices.$inferSelect
 export type StoredInvoice = Omit<Invoice, 'number' | 'seller'> &
   Pick<InvoiceRow, 'bookId' | 'number' | 'seller'>
 
-type InvoiceHeader = Pick<
-  InvoiceRow,
-  | 'id'
-  | 'bookId'
-  | 'status'
-  | 'number'
-  | 'seller'
-  | 'taxType'
-  | 'subtotalMinor'
-  | 'gstMinor'
-  | 'totalMinor'
->
+/** For a draft, these hold only until the seller profile changes, so readers calculate them anew. */
+export type StoredTotals = Pick<InvoiceRow, 'taxType' | 'subtotalMinor' | 'gstMinor' | 'totalMinor'>
+
+type InvoiceHeader = StoredTotals &
+  Pick<InvoiceRow, 'id' | 'bookId' | 'status' | 'number' | 'seller'>
 
 const SUGGESTION_COUNT = 8
 const ITEM_SAMPLE_SIZE = 1000
@@ -96,6 +89,16 @@ export async function listStoredInvoices(
     const lines = lineRowsByInvoiceId.get(invoice.id)?.map((row) => row.line) ?? []
     return { ...invoice, content: { date, dueDate, client, details, lines } }
   })
+}
+
+/** Returns null for a draft, and for an invoice that has not been saved. */
+export async function findInvoiceNumber(reader: Reader, invoiceId: string): Promise<string | null> {
+  const row = await reader
+    .select({ number: invoices.number })
+    .from(invoices)
+    .where(eq(invoices.id, invoiceId))
+    .get()
+  return row?.number ?? null
 }
 
 /** The latest date among a book's issued invoices, or null when it has none. */

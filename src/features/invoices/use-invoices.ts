@@ -8,12 +8,12 @@ import { normalizeText } from '@/lib/text'
 import { useToday } from '@/platform/today'
 
 import type { Invoice, InvoiceClient, InvoiceLine } from './invoice'
+import { listInvoicePage } from './invoice-list-service'
 import {
   getInvoiceSummary,
   type InvoiceListItem,
   type InvoiceQuery,
   type InvoiceSummary,
-  listInvoicePage,
 } from './invoice-list-store'
 import { getInvoice } from './invoice-service'
 import { listClientSuggestions, listRecentItems } from './invoice-store'

@@ -19,15 +19,9 @@ import { createId } from '@/lib/id'
 import { usePlatform } from '@/platform/use-platform'
 
 import type { Invoice, InvoiceContent } from '../invoice'
+import { createDraftDocument, createIssuedDocument } from '../invoice-document'
 import { invoiceContentSchema } from '../invoice-form'
-import {
-  correctInvoice,
-  createDraftDocument,
-  createIssuedDocument,
-  deleteDraft,
-  issueInvoice,
-  saveDraft,
-} from '../invoice-service'
+import { correctInvoice, deleteDraft, issueInvoice, saveDraft } from '../invoice-service'
 import { getDocumentTotals } from '../invoice-totals'
 import { useEditorSheets } from '../use-editor-sheets'
 import { useIssueFlow } from '../use-issue-flow'
