@@ -23,8 +23,8 @@ import { sumBy } from '@/lib/collections'
 import { formatDateRange } from '@/lib/date-format'
 import { SPACE } from '@/lib/theme'
 
-import { getDateRange, importEntries, type ImportPlan } from '../import-service'
-import type { ParsedFile } from '../parsed-file'
+import { importEntries, type ImportPlan } from '../import-service'
+import { getDateRange, type ParsedFile } from '../parsed-file'
 
 export interface ImportPreview extends ParsedFile {
   fileName: string
