@@ -1,5 +1,6 @@
-import { eq, sql } from 'drizzle-orm'
+import { eq, getTableColumns, sql } from 'drizzle-orm'
 
+import { prepareColumnarQuery } from '@/db/columnar-query'
 import type { Reader, Transaction } from '@/db/database'
 import { sumIntegers } from '@/db/expressions'
 import { prepareQuery } from '@/db/prepared-query'
@@ -8,16 +9,9 @@ import type { Language } from '@/lib/language'
 
 import { getCategoryName } from './category-name'
 
-// Nearly every screen reads the categories, and one JSON text is faster to fetch than their rows.
-const categoriesAsJson = sql`json_group_array(json_object(
-  'id', id, 'bookId', book_id, 'kind', kind, 'name', name, 'defaultKey', default_key, 'icon', icon,
-  'color', color, 'archived', json(iif(archived, 'true', 'false'))) order by rowid)`
-
-const selectCategories = prepareQuery((reader) =>
-  reader
-    .select({ categories: categoriesAsJson.mapWith((json): Category[] => JSON.parse(json)) })
-    .from(categories)
-    .where(eq(categories.bookId, sql.placeholder('bookId'))),
+const selectCategories = prepareColumnarQuery(
+  getTableColumns(categories),
+  sql`from ${categories} where ${eq(categories.bookId, sql.placeholder('bookId'))} order by rowid`,
 )
 
 const selectEntryCounts = prepareQuery((reader) =>
@@ -31,9 +25,8 @@ const selectEntryCounts = prepareQuery((reader) =>
     .groupBy(monthlyTotals.categoryId),
 )
 
-export async function listCategories(reader: Reader, bookId: string): Promise<Category[]> {
-  const [row] = await selectCategories(reader, { bookId })
-  return row?.categories ?? []
+export function listCategories(reader: Reader, bookId: string): Promise<Category[]> {
+  return selectCategories(reader, { bookId })
 }
 
 /** Maps each category id of a book to its name in `language`. */

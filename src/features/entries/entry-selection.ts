@@ -7,6 +7,8 @@ import type { EntryFilter } from './entry-filter'
 
 const { placeholder } = sql
 
+export type AmountTable = typeof entries | typeof monthlyTotals
+
 export interface EntrySelection extends Partial<EntryFilter> {
   bookId: string
   /** Matches a normalized `term` in the note and tags, and any entry in one of `categoryIds`. */
@@ -33,7 +35,7 @@ export function bindSelection({
 }
 
 /** Matches the book, type and category of a selection. */
-export function matchesFilter(table: typeof entries | typeof monthlyTotals): SQL | undefined {
+export function matchesFilter(table: AmountTable): SQL | undefined {
   return and(
     eq(table.bookId, placeholder('bookId')),
     sql`(${placeholder('type')} is null or ${table.type} = ${placeholder('type')})`,

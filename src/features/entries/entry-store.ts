@@ -29,7 +29,7 @@ interface NewEntry extends EntryValues {
   importHash?: number
 }
 
-const ENTRY_COLUMNS = {
+export const ENTRY_COLUMNS = {
   id: entries.id,
   sequence: entries.sequence,
   type: entries.type,

@@ -8,6 +8,7 @@ import type { LocalDate } from '@/lib/dates'
 import { isWholeMonthRange, type Month } from '@/lib/months'
 
 import {
+  type AmountTable,
   bindSelection,
   type EntrySelection,
   matchesFilter,
@@ -16,8 +17,6 @@ import {
 import { type MonthTotals, type Totals, ZERO_TOTALS } from './totals'
 
 const { placeholder } = sql
-
-type AmountTable = typeof entries | typeof monthlyTotals
 
 interface SumQueries {
   sumAll: RunQuery<Totals>

@@ -1,7 +1,9 @@
 import type { Reader } from '@/db/database'
+import { entries } from '@/db/schema'
 import { getCategoryName } from '@/features/categories/category-name'
 import { listCategories } from '@/features/categories/category-store'
-import { createEntryTupleReader } from '@/features/entries/entry-list-store'
+import { createEntryReader } from '@/features/entries/entry-list-store'
+import { requireRecord } from '@/lib/app-error'
 import { escapeCsvText } from '@/lib/csv'
 import { getMinorUnitDigits } from '@/lib/currency'
 import { formatPlainAmount } from '@/lib/money'
@@ -11,7 +13,13 @@ import type { ExportRequest, WriteRows } from './export-request'
 const ENTRY_HEADER = ['date', 'type', 'category', 'tags', 'note', 'amount']
 const BOOK_HEADER = ['book', 'currency']
 
-const exportedEntries = createEntryTupleReader(['categoryId', 'tags', 'note', 'amountMinor'])
+// An entry has the type of its category, so the type is not read for each row.
+const exportedEntries = createEntryReader({
+  categoryId: entries.categoryId,
+  tags: entries.tags,
+  note: entries.note,
+  amountMinor: entries.amountMinor,
+})
 
 /** Writes a header and one row for each entry, oldest first. Several books add two columns. */
 export async function writeEntryCsv(
@@ -23,25 +31,29 @@ export async function writeEntryCsv(
   await writeRows([hasBookColumns ? [...ENTRY_HEADER, ...BOOK_HEADER] : ENTRY_HEADER])
 
   for (const book of books) {
-    // A category has one type, so these two cells are built once for each category.
-    const categoryCells = new Map(
+    const categoryCellsById = new Map(
       (await listCategories(reader, book.id)).map((category) => [
         category.id,
-        `${category.kind},${escapeCsvText(getCategoryName(category, language))}`,
+        { type: category.kind, name: escapeCsvText(getCategoryName(category, language)) },
       ]),
     )
     const minorUnitDigits = getMinorUnitDigits(book.currency)
     const bookCells = hasBookColumns ? [escapeCsvText(book.name), book.currency] : []
-    await exportedEntries.forEachBatch(reader, { bookId: book.id, range }, (tuples) =>
+    await exportedEntries.forEachBatch(reader, { bookId: book.id, range }, (batch) =>
       writeRows(
-        tuples.map(([date, , categoryId, tags, note, amountMinor]) => [
-          date,
-          categoryCells.get(categoryId) ?? '',
-          escapeCsvText(tags.join(';')),
-          escapeCsvText(note),
-          formatPlainAmount(amountMinor, minorUnitDigits),
-          ...bookCells,
-        ]),
+        batch.map(({ date, categoryId, tags, note, amountMinor }) => {
+          const { type, name } = requireRecord(categoryCellsById.get(categoryId), categoryId)
+          const amount = formatPlainAmount(amountMinor, minorUnitDigits)
+          return [
+            date,
+            type,
+            name,
+            escapeCsvText(tags.join(';')),
+            escapeCsvText(note),
+            amount,
+            ...bookCells,
+          ]
+        }),
       ),
     )
   }

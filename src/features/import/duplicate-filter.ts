@@ -1,6 +1,6 @@
 import type { Reader } from '@/db/database'
-import type { EntryType } from '@/db/schema'
-import { createEntryTupleReader } from '@/features/entries/entry-list-store'
+import { entries as entryTable, type EntryType } from '@/db/schema'
+import { createEntryReader } from '@/features/entries/entry-list-store'
 import { groupBy } from '@/lib/collections'
 import { normalizeText } from '@/lib/text'
 import categoryStrings from '@/locales/en/categories.json'
@@ -13,13 +13,13 @@ const FALLBACK_CATEGORY_NAMES: Record<EntryType, string> = {
   income: categoryStrings.defaults.otherIncome,
 }
 
-const storedEntries = createEntryTupleReader([
-  'type',
-  'amountMinor',
-  'note',
-  'categoryId',
-  'importHash',
-])
+const storedEntries = createEntryReader({
+  type: entryTable.type,
+  amountMinor: entryTable.amountMinor,
+  note: entryTable.note,
+  categoryId: entryTable.categoryId,
+  importHash: entryTable.importHash,
+})
 
 type HashedEntry = ParsedEntry & { importHash: number }
 
@@ -44,12 +44,12 @@ export async function removeDuplicates(
   const nameKeysById = new Map(categories.map(({ id, nameKeys }) => [id, nameKeys]))
   const duplicates = new Set<HashedEntry>()
 
-  await storedEntries.forEachBatch(reader, { bookId, range }, (tuples) => {
-    for (const [date, , type, amountMinor, note, categoryId, importHash] of tuples) {
-      const currentHashes = (nameKeysById.get(categoryId) ?? []).map((nameKey) =>
-        hashImportedRow({ date, type, amountMinor, note }, nameKey),
+  await storedEntries.forEachBatch(reader, { bookId, range }, (batch) => {
+    for (const storedEntry of batch) {
+      const currentHashes = (nameKeysById.get(storedEntry.categoryId) ?? []).map((nameKey) =>
+        hashImportedRow(storedEntry, nameKey),
       )
-      const duplicate = [importHash, ...currentHashes]
+      const duplicate = [storedEntry.importHash, ...currentHashes]
         .map((hash) => unmatchedByHash.get(hash))
         .find((group) => group?.length)
         ?.pop()
