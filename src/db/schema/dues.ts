@@ -41,6 +41,10 @@ export const dues = sqliteTable(
   (table) => [
     index('dues_by_kept_entry').on(table.keptEntryId),
     index('dues_by_due_date').on(table.bookId, table.direction, table.dueDate),
+    // Keeps the open list and its totals from scanning years of settled dues.
+    index('open_dues_by_due_date')
+      .on(table.bookId, table.direction, table.dueDate)
+      .where(sql`${table.paidMinor} < ${table.amountMinor}`),
     index('dues_by_party').on(table.bookId, table.partyKey),
     check('dues_direction', isEnumValue(table.direction, DUE_DIRECTIONS)),
     check('dues_amount', isIntegerFrom(table.amountMinor, 1)),

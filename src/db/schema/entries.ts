@@ -57,7 +57,10 @@ export const entries = sqliteTable(
   ],
 )
 
-/** Maintained by the three triggers on `entries`; application code only reads it. */
+/**
+ * Maintained by the three triggers on `entries`; application code only reads it. A migration makes
+ * it WITHOUT ROWID, which Drizzle cannot declare, so that a sum reads consecutive rows.
+ */
 export const monthlyTotals = sqliteTable(
   'monthly_totals',
   {

@@ -1,4 +1,16 @@
-import { and, desc, eq, getTableColumns, isNotNull, lt, max, or, type SQL, sql } from 'drizzle-orm'
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  isNotNull,
+  lt,
+  max,
+  not,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm'
 
 import type { Reader, Transaction } from '@/db/database'
 import { containsText, getRowId, sumIntegers } from '@/db/expressions'
@@ -40,6 +52,7 @@ const SUGGESTION_COUNT = 8
 const NO_LIMIT = -1
 
 const outstandingAmount = sql<number>`${dues.amountMinor} - ${dues.paidMinor}`
+const isOpen = lt(dues.paidMinor, dues.amountMinor)
 
 function selectDues(
   reader: Reader,
@@ -91,7 +104,7 @@ export async function listDuePage(
   const condition = and(
     eq(dues.bookId, bookId),
     eq(dues.direction, direction),
-    status === 'open' ? lt(dues.paidMinor, dues.amountMinor) : eq(dues.paidMinor, dues.amountMinor),
+    status === 'open' ? isOpen : not(isOpen),
     searchTerm === ''
       ? undefined
       : or(...searchedTexts.map((text) => containsText(text, searchTerm))),
@@ -120,6 +133,7 @@ export async function sumDues(
       and(
         eq(dues.bookId, bookId),
         eq(dues.direction, direction),
+        isOpen,
         isInvoicesOnly ? isNotNull(dues.invoiceId) : undefined,
       ),
     )
