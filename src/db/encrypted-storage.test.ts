@@ -3,7 +3,7 @@ import { join } from 'node:path'
 
 import { beforeEach, describe, expect, it, vi } from 'vitest'
 
-import { findActiveBook } from '@/features/books/book-store'
+import { getAppData } from '@/features/shell/app-data-store'
 import {
   createDatabaseFile,
   createFileKeyStore,
@@ -27,7 +27,8 @@ beforeEach(() => {
 
 async function readActiveBook() {
   const database = await openDatabase(await storage.connect())
-  return database.read(findActiveBook).finally(database.close)
+  const { activeBook } = await database.read(getAppData).finally(database.close)
+  return activeBook
 }
 
 describe('on first launch', () => {

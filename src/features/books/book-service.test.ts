@@ -1,11 +1,12 @@
 import { beforeEach, expect, it } from 'vitest'
 
 import { recordPayment } from '@/features/dues/payment-service'
+import { getAppData } from '@/features/shell/app-data-store'
 import { dumpTables } from '@test/support/table-dump'
 import { createTestBook, TODAY } from '@test/support/test-book'
 
 import { editBook, removeBook, setBookArchived } from './book-service'
-import { findActiveBook, listBooks } from './book-store'
+import { listBooks } from './book-store'
 
 let shop
 
@@ -57,7 +58,7 @@ it('refuses to archive the last unarchived book', async () => {
 it('activates another book when the active one is archived', async () => {
   const home = await addBook('Home')
   await shop.runCommand(setBookArchived, { id: home.id, archived: true })
-  expect((await shop.runQuery(findActiveBook)).name).toBe('Shop')
+  expect((await shop.runQuery(getAppData)).activeBook.name).toBe('Shop')
 })
 
 it('deletes every record of a book and no other', async () => {

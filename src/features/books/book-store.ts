@@ -12,7 +12,6 @@ import {
   entries,
   invoices,
   monthlyTotals,
-  settings,
 } from '@/db/schema'
 import { requireRecord } from '@/lib/app-error'
 
@@ -22,16 +21,6 @@ export interface BookSummary extends Book {
 
 export async function getBook(reader: Reader, bookId: string): Promise<Book> {
   return requireRecord(await reader.select().from(books).where(eq(books.id, bookId)).get(), bookId)
-}
-
-/** Returns null before onboarding. */
-export async function findActiveBook(reader: Reader): Promise<Book | null> {
-  const book = await reader
-    .select(getTableColumns(books))
-    .from(books)
-    .innerJoin(settings, eq(settings.activeBookId, books.id))
-    .get()
-  return book ?? null
 }
 
 export function listBooks(reader: Reader): Promise<BookSummary[]> {

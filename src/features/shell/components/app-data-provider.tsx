@@ -2,26 +2,18 @@ import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react'
 
 import { useAppearance } from '@/components/theme/appearance'
 import { APP_DATA_KEY, useDatabaseQuery } from '@/db/use-database'
-import { findActiveBook } from '@/features/books/book-store'
 import { ActiveBookContext } from '@/features/books/use-books'
-import { getLockState } from '@/features/lock/lock-store'
 import { LockStateContext } from '@/features/lock/use-lock'
-import { getProState } from '@/features/pro/pro-store'
 import { ProStateContext, useSubscriptionSync } from '@/features/pro/use-pro'
-import { getSettings } from '@/features/settings/settings-store'
 import { SettingsContext } from '@/features/settings/use-settings'
 
+import { getAppData } from '../app-data-store'
 import { useHideSplashScreen } from '../use-hide-splash-screen'
 
 /** Loads what every screen needs before its first frame. */
 export function AppDataProvider({ children }: PropsWithChildren): ReactNode {
   const { applyPreferences } = useAppearance()
-  const { data, error } = useDatabaseQuery([APP_DATA_KEY], async (reader) => ({
-    settings: await getSettings(reader),
-    lockState: await getLockState(reader),
-    proState: await getProState(reader),
-    activeBook: await findActiveBook(reader),
-  }))
+  const { data, error } = useDatabaseQuery([APP_DATA_KEY], getAppData)
   const { theme, language } = data?.settings ?? {}
 
   useLayoutEffect(() => {
