@@ -8,8 +8,10 @@ export class AppDriver {
     return this.page.getByRole(role, { name, exact: true }).first()
   }
 
+  /** Ignores the tabs and screens that are drawn behind the current one. */
   getText(text: string | RegExp): Locator {
-    return this.page.getByText(text, { exact: true }).filter({ visible: true }).first()
+    const exposedElements = this.page.locator(':not([aria-hidden="true"] *)')
+    return this.page.getByText(text, { exact: true }).and(exposedElements).first()
   }
 
   pressButton(name: string | RegExp) {

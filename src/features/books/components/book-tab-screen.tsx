@@ -1,15 +1,10 @@
-import { useFocusEffect } from 'expo-router'
-import {
-  type PropsWithChildren,
-  type ReactNode,
-  startTransition,
-  useCallback,
-  useState,
-} from 'react'
+import { useRoute } from 'expo-router'
+import { createContext, type PropsWithChildren, type ReactNode, use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useHasBeenFocused } from '@/components/hooks/use-has-been-focused'
 import { Column, Row } from '@/components/layout/flex'
 import { HeaderPanel } from '@/components/layout/header-panel'
 import { useOpenSheet } from '@/components/sheets/sheet-provider'
@@ -22,6 +17,9 @@ import { getDarkAccent, RADIUS, SPACE } from '@/lib/theme'
 
 import { useActiveBook } from '../use-books'
 import { BookSwitcherSheet } from './book-switcher-sheet'
+
+/** The route names of the tabs that are drawn ahead of their first visit. */
+export const PreloadedTabsContext = createContext<string[]>([])
 
 interface BookTabScreenProps extends PropsWithChildren {
   /** A control, or a short caption, opposite the book chip. */
@@ -66,17 +64,13 @@ export function BookTabScreen({ accessory, children }: BookTabScreenProps): Reac
   )
 }
 
-/** Mounts once its tab is focused, so that a tap paints at once and a book switch draws only one tab. */
+/** Mounts once its tab is focused or preloaded, so that a book switch starts by drawing one tab. */
 function TabContent({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles()
-  const [isMounted, setIsMounted] = useState(false)
-  useFocusEffect(
-    useCallback(() => {
-      if (!isMounted) startTransition(() => setIsMounted(true))
-    }, [isMounted]),
-  )
+  const hasBeenFocused = useHasBeenFocused()
+  const isPreloaded = use(PreloadedTabsContext).includes(useRoute().name)
 
-  if (isMounted) return <Column isFlexible>{children}</Column>
+  if (hasBeenFocused || isPreloaded) return <Column isFlexible>{children}</Column>
   return (
     <HeaderPanel>
       <View style={styles.summaryPlaceholder} />

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { DonutChart } from 'react-native-chart-kit/v2'
 
 import { useTheme } from '@/components/theme/appearance'
 import { FittedText } from '@/components/ui/fitted-text'
@@ -11,6 +10,7 @@ import { formatCompactMoney } from '@/lib/money'
 
 import { formatShare } from '../chart-data'
 import { useChartTheme } from '../use-chart-theme'
+import { LazyChart } from './lazy-chart'
 
 const DONUT_SIZE = 144
 
@@ -34,19 +34,23 @@ export function CategoryDonut({
 
   return (
     <View style={styles.donut}>
-      <DonutChart
-        data={slices}
-        valueKey="amountMinor"
-        labelKey="label"
-        colorKey="color"
-        width={DONUT_SIZE}
-        height={DONUT_SIZE}
-        innerRadiusRatio={0.7}
-        legend={false}
-        sliceSeparator={{ visible: slices.length > 1, color: colors.surface, width: 2 }}
-        theme={chartTheme}
-        accessibilityLabel={`${totalLabel}: ${summary}`}
-      />
+      <LazyChart>
+        {({ DonutChart }) => (
+          <DonutChart
+            data={slices}
+            valueKey="amountMinor"
+            labelKey="label"
+            colorKey="color"
+            width={DONUT_SIZE}
+            height={DONUT_SIZE}
+            innerRadiusRatio={0.7}
+            legend={false}
+            sliceSeparator={{ visible: slices.length > 1, color: colors.surface, width: 2 }}
+            theme={chartTheme}
+            accessibilityLabel={`${totalLabel}: ${summary}`}
+          />
+        )}
+      </LazyChart>
       <View aria-hidden style={styles.center}>
         <Text variant="micro" color="textSecondary" align="center" allowFontScaling={false}>
           {totalLabel}

@@ -16,7 +16,11 @@ import { CategoryCard } from './category-card'
 import { TotalsCard } from './totals-card'
 import { MonthBarsCard, NetTrendCard } from './trend-cards'
 
-export default memo(function ReportCards({ report }: { report: MonthReport }): ReactNode {
+export const ReportCards = memo(function ReportCards({
+  report,
+}: {
+  report: MonthReport
+}): ReactNode {
   const { t } = useTranslation()
   const language = useLanguage()
   const openSheet = useOpenSheet()

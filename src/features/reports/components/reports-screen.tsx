@@ -1,7 +1,6 @@
-import { lazy, type ReactNode, Suspense } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { LoadingState } from '@/components/data/loading-state'
 import { QueryView } from '@/components/data/query-view'
 import { useSelectedMonth } from '@/components/hooks/use-selected-month'
 import { MonthSelector } from '@/components/layout/month-selector'
@@ -17,9 +16,7 @@ import { getMonth } from '@/lib/months'
 import { useToday } from '@/platform/today'
 
 import { getMonthReport } from '../report-service'
-
-// The chart library is evaluated only once this tab is opened.
-const ReportCards = lazy(() => import('./report-cards'))
+import { ReportCards } from './report-cards'
 
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation()
@@ -57,9 +54,8 @@ export function ReportsScreen(): ReactNode {
             },
           ]}
         />
-        <Suspense fallback={<LoadingState />}>
-          <QueryView query={reportQuery}>{(report) => <ReportCards report={report} />}</QueryView>
-        </Suspense>
+
+        <QueryView query={reportQuery}>{(report) => <ReportCards report={report} />}</QueryView>
       </TabScrollView>
     </BookTabScreen>
   )

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { BarChart, type CartesianChartTheme, LineChart } from 'react-native-chart-kit/v2'
+import type { CartesianChartTheme } from 'react-native-chart-kit/v2'
 
 import { useLayoutWidth } from '@/components/hooks/use-layout-width'
 import { Card } from '@/components/layout/card'
@@ -17,6 +17,7 @@ import { SPACE } from '@/lib/theme'
 
 import { getAxis } from '../chart-data'
 import { useChartTheme } from '../use-chart-theme'
+import { type ChartLibrary, LazyChart } from './lazy-chart'
 
 const CHART_HEIGHT = 176
 const MIN_AXIS_STEP_MINOR = 1000
@@ -28,7 +29,7 @@ interface TrendCardProps {
 interface ChartFrameProps extends TrendCardProps {
   /** Describes one month's values for screen readers. */
   describeMonth: (totals: MonthTotals) => string
-  children: (chartProps: SharedChartProps) => ReactNode
+  children: (library: ChartLibrary, chartProps: SharedChartProps) => ReactNode
 }
 
 interface SharedChartProps {
@@ -50,21 +51,21 @@ function ChartFrame({ trend, describeMonth, children }: ChartFrameProps): ReactN
   const summary = trend
     .map((totals) => `${formatMonth(totals.month, language)}: ${describeMonth(totals)}`)
     .join('; ')
+  const chartProps: SharedChartProps = {
+    width,
+    height: CHART_HEIGHT,
+    theme,
+    legend: false,
+    showHorizontalGridLines: true,
+    formatXLabel: (month) => formatMonth(String(month), language, 'month'),
+    formatYLabel: (amountMinor) =>
+      amountMinor === 0 ? '0' : formatCompactMoney(amountMinor, currency),
+  }
 
   return (
     <View accessible role="img" aria-label={summary} style={styles.frame} onLayout={handleLayout}>
       <View aria-hidden>
-        {width > 0 &&
-          children({
-            width,
-            height: CHART_HEIGHT,
-            theme,
-            legend: false,
-            showHorizontalGridLines: true,
-            formatXLabel: (month) => formatMonth(String(month), language, 'month'),
-            formatYLabel: (amountMinor) =>
-              amountMinor === 0 ? '0' : formatCompactMoney(amountMinor, currency),
-          })}
+        <LazyChart>{(library) => width > 0 && children(library, chartProps)}</LazyChart>
       </View>
     </View>
   )
@@ -109,7 +110,7 @@ export function MonthBarsCard({ trend }: TrendCardProps): ReactNode {
           })
         }
       >
-        {(chartProps) => (
+        {({ BarChart }, chartProps) => (
           <BarChart
             {...chartProps}
             testID="month-bars"
@@ -144,7 +145,7 @@ export function NetTrendCard({ trend }: TrendCardProps): ReactNode {
         trend={trend}
         describeMonth={(totals) => `${t('entries.net')} ${formatMoney(getNetMinor(totals))}`}
       >
-        {(chartProps) => (
+        {({ LineChart }, chartProps) => (
           <LineChart
             {...chartProps}
             data={trend.map((totals) => ({ month: totals.month, netMinor: getNetMinor(totals) }))}

@@ -8,7 +8,10 @@ import { createThemedStyles } from '@/components/theme/appearance'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
+import { PreloadedTabsContext } from '@/features/books/components/book-tab-screen'
 import { MAX_CONTROL_FONT_SCALE, SPACE } from '@/lib/theme'
+
+import { usePreloadedTabs } from '../use-preloaded-tabs'
 
 const TABS = [
   { routeName: 'index', labelKey: 'dayBook', icon: 'book' },
@@ -18,19 +21,26 @@ const TABS = [
   { routeName: 'more', labelKey: 'more', icon: 'grid' },
 ] as const
 
+const SECONDARY_ROUTE_NAMES = TABS.slice(1).map((tab) => tab.routeName)
+
 export function TabsLayout(): ReactNode {
+  const preloadedNames = usePreloadedTabs(SECONDARY_ROUTE_NAMES)
   return (
-    <>
+    <PreloadedTabsContext value={preloadedNames}>
       <StatusBar style="light" />
       <Tabs
         screenOptions={{ headerShown: false }}
         tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
       >
         {TABS.map(({ routeName }) => (
-          <Tabs.Screen key={routeName} name={routeName} />
+          <Tabs.Screen
+            key={routeName}
+            name={routeName}
+            options={{ lazy: !preloadedNames.includes(routeName) }}
+          />
         ))}
       </Tabs>
-    </>
+    </PreloadedTabsContext>
   )
 }
 
