@@ -1,25 +1,11 @@
 import { expect } from '@playwright/test'
 
-import { type AppDriver, test } from '../app-driver'
-
-async function createFirstBook(app: AppDriver, name: string) {
-  await app.page.goto('/')
-  await app.fillField('Book name', name)
-  await app.pressButton('Create book')
-}
-
-async function addExpense(app: AppDriver, digits: string, category: string) {
-  await app.openTab('Day Book')
-  await app.pressButton('Add entry')
-  await app.pressDigits(digits)
-  await app.chooseOption(category)
-  await app.pressButton('Save')
-  await expect(app.getControl('tab', 'Day Book')).toBeVisible()
-}
+import { test } from '../app-driver'
+import { addExpense, createFirstBook } from './user-actions'
 
 test('an entry is still there after a restart', async ({ app, page }) => {
   await createFirstBook(app, 'Home')
-  await addExpense(app, '155', 'Food')
+  await addExpense(app, 155, 'Food')
 
   await page.reload()
 
@@ -36,8 +22,8 @@ test('a household is alerted when it passes a budget', async ({ app, page }) => 
   await app.pressButton('Turn on alerts')
   await app.pressButton('Start free trial')
 
-  await addExpense(app, '700', 'Groceries')
-  await addExpense(app, '450', 'Groceries')
+  await addExpense(app, 700, 'Groceries')
+  await addExpense(app, 450, 'Groceries')
 
   await expect(page.getByRole('status')).toContainText('Groceries is over budget')
 })
