@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { createOnboardedApp } from '../support/test-app'
-import { chooseOption, fillField, openTab, pressButton } from '../support/user-actions'
+import { addExpense, chooseOption, fillField, openTab, pressButton } from '../support/user-actions'
 
 const SEARCH_LABEL = 'Search notes, categories, tags'
 
@@ -54,6 +54,22 @@ it('remembers the filter across a restart', async () => {
   await app.restart()
 
   expect(listVisibleNotes()).toEqual(['Counter'])
+})
+
+it('clears a filter that would hide a new entry', async () => {
+  await filterToIncome()
+  await addExpense('45')
+
+  expect(screen.getByText('−₹45.00')).toBeVisible()
+})
+
+it('keeps a filter that includes a new entry', async () => {
+  await pressButton('Filters')
+  await chooseOption('Expense')
+  await pressButton('Show entries')
+  await addExpense('45')
+
+  expect(listVisibleNotes()).toEqual(['Tea', 'Cake'])
 })
 
 it('keeps search text out of the preferences', async () => {

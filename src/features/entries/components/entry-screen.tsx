@@ -24,6 +24,7 @@ import { applyKey, type CalculatorKey } from '@/lib/calculator'
 import { SPACE } from '@/lib/theme'
 import { usePlatform } from '@/platform/use-platform'
 
+import { EMPTY_FILTER, isHiddenByFilter } from '../entry-filter'
 import {
   createEntryDraft,
   createEntrySchema,
@@ -33,6 +34,7 @@ import {
 import { saveEntry } from '../entry-service'
 import { deleteEntry, type Entry } from '../entry-store'
 import { useEntry } from '../use-entries'
+import { useEntryFilter } from '../use-entry-filter'
 import { AmountDisplay } from './amount-display'
 import { CalculatorKeypad } from './calculator-keypad'
 import { CategoryPicker } from './category-picker'
@@ -65,6 +67,7 @@ function EntryEditor({ entry }: { entry?: Entry }): ReactNode {
   const isCompact = useIsShortScreen()
   const isKeyboardVisible = useKeyboardVisible()
   const exit = useFormExit()
+  const [filter = EMPTY_FILTER, setFilter] = useEntryFilter()
 
   const form = useForm({
     initialDraft: entry ? toEntryDraft(entry, currency) : createEntryDraft(clock.getNow()),
@@ -74,6 +77,8 @@ function EntryEditor({ entry }: { entry?: Entry }): ReactNode {
       if (exit.hasLeft()) return
       await writeEntry({ bookId, entryId: entry?.id, values })
       haptics.playSuccess()
+      // A new entry that is missing from the Day Book would look unsaved.
+      if (!entry && isHiddenByFilter(values, filter)) setFilter(EMPTY_FILTER)
       if (afterSave === 'leave') return exit.leave()
       showToast(t('entries.saved', { amount: formatMoney(values.amountMinor) }))
       resetDraft(createFollowingDraft(draft))
