@@ -33,6 +33,13 @@ describe('import', () => {
     expect(screen.getByText("Row 3: the date isn't valid")).toBeVisible()
   })
 
+  it("returns from the preview to the file choice on Android's Back", async () => {
+    await chooseStatement()
+    await app.pressBack()
+
+    expect(screen.getByRole('button', { name: 'Choose a file' })).toBeVisible()
+  })
+
   it('writes nothing before the user confirms', async () => {
     await chooseStatement()
 

@@ -134,9 +134,8 @@ describe('once unlocked', () => {
       expect(screen.queryAllByText(/₹|Your books/)).toEqual([])
     })
 
-    it('leaves the app on Back', () => {
-      const latestHandler = [...app.device.backHandlers].at(-1)
-      latestHandler()
+    it('leaves the app on Back', async () => {
+      await app.pressBack()
 
       expect(app.platform.backButton.exitApp).toHaveBeenCalled()
     })

@@ -55,6 +55,8 @@ export function createTestApp() {
       await app.setAppState('active')
       await advanceTimers()
     },
+    /** Presses Android's Back, which only the latest subscriber receives. */
+    pressBack: () => act(async () => [...device.backHandlers].at(-1)()),
     /** Makes the next use of the file picker return this file. */
     offerFile(name: string, content: string | Buffer) {
       platform.files.pickFile.mockImplementationOnce(async () => {

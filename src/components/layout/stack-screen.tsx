@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { SPACE } from '@/lib/theme'
 
+import { useBackHandler } from '../hooks/use-back-handler'
 import { useTheme } from '../theme/appearance'
 import { IconButton } from '../ui/icon-button'
 import { Text } from '../ui/text'
@@ -26,7 +27,13 @@ interface StackScreenProps extends PropsWithChildren {
   isForm?: boolean
   headerActions?: ReactNode
   footer?: ReactNode
+  /** For a step within a route: takes the back arrow and Android's Back in place of the router. */
   onBack?: () => void
+}
+
+function BackListener({ onBack }: { onBack: () => void }): ReactNode {
+  useBackHandler(onBack)
+  return null
 }
 
 /** The frame of every screen above the tabs. */
@@ -35,7 +42,7 @@ export function StackScreen({
   isForm,
   headerActions,
   footer,
-  onBack = leaveScreen,
+  onBack,
   children,
 }: StackScreenProps): ReactNode {
   const { t } = useTranslation()
@@ -44,11 +51,12 @@ export function StackScreen({
   return (
     <KeyboardFrame backgroundColor={colors.background}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {onBack && <BackListener onBack={onBack} />}
       <Row gap="xs" style={[styles.header, { marginTop: insets.top }]}>
         <IconButton
           icon={isForm ? 'close' : 'arrow-back'}
           label={t(isForm ? 'common.close' : 'common.back')}
-          onPress={onBack}
+          onPress={onBack ?? leaveScreen}
         />
         <Text role="heading" variant="heading" numberOfLines={1} style={styles.flexible}>
           {title}
