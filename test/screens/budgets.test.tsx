@@ -56,6 +56,14 @@ it('shows a banner when permission is denied', async () => {
   expect(screen.getByText('Over budget: Food')).toBeVisible()
 })
 
+it('stops offering alerts once they are declined', async () => {
+  app.device.notificationPermission = 'denied'
+  await app.launch('/budgets')
+  await pressButton('No alerts')
+
+  expect(screen.queryByText('Turn on alerts')).toBeNull()
+})
+
 it('does not ask for permission at launch', async () => {
   app.device.notificationPermission = 'undetermined'
   await app.launch('/budgets')

@@ -16,10 +16,10 @@ interface BannerProps {
   icon: IconName
   title?: string
   message: string
-  action?: Pick<ButtonProps, 'label' | 'onPress'>
+  actions?: Pick<ButtonProps, 'label' | 'onPress'>[]
 }
 
-export function Banner({ tone, icon, title, message, action }: BannerProps): ReactNode {
+export function Banner({ tone, icon, title, message, actions }: BannerProps): ReactNode {
   const { colors } = useTheme()
   const { background, foreground } = TONES[tone]
   return (
@@ -32,7 +32,13 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
           </Text>
         )}
         <Text variant="caption">{message}</Text>
-        {action && <Button {...action} variant="plain" isCompact style={styles.action} />}
+        {actions && (
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <Button key={action.label} {...action} variant="plain" isCompact />
+            ))}
+          </View>
+        )}
       </View>
     </View>
   )
@@ -59,5 +65,11 @@ export function ErrorBanner({ errorCode, summary = '' }: ErrorBannerProps): Reac
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: 10, padding: SPACE.md, borderRadius: RADIUS.control },
   content: { flex: 1, justifyContent: 'center' },
-  action: { alignSelf: 'flex-start', marginLeft: -SPACE.xs, marginBottom: -SPACE.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.lg,
+    marginLeft: -SPACE.xs,
+    marginBottom: -SPACE.sm,
+  },
 })

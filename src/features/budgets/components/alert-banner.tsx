@@ -6,7 +6,7 @@ import { useActionWithToast } from '@/components/ui/toast'
 import { useCategoryName } from '@/features/categories/use-categories'
 import { useHasPro } from '@/features/pro/use-pro'
 import { useProGate } from '@/features/pro/use-pro-gate'
-import { useSettings } from '@/features/settings/use-settings'
+import { useChangeSettings, useSettings } from '@/features/settings/use-settings'
 import { usePlatform } from '@/platform/use-platform'
 
 import { getBudgetLevel } from '../budget-level'
@@ -18,6 +18,7 @@ export function AlertBanner({ budgets }: { budgets: BudgetStatus[] }): ReactNode
   const { t } = useTranslation()
   const { appLinks } = usePlatform()
   const { budgetAlerts } = useSettings()
+  const changeSettings = useChangeSettings()
   const { permission, requestPermission } = useAlertPermission()
   const getName = useCategoryName()
   const hasPro = useHasPro()
@@ -42,10 +43,16 @@ export function AlertBanner({ budgets }: { budgets: BudgetStatus[] }): ReactNode
           : undefined
       }
       message={t(permission === 'granted' ? 'budgets.alertsNeedPro' : 'budgets.notificationsOff')}
-      action={{
-        label: t('budgets.turnOnAlerts'),
-        onPress: () => requirePro('budgetAlerts', permissionRequest.run),
-      }}
+      actions={[
+        {
+          label: t('budgets.turnOnAlerts'),
+          onPress: () => requirePro('budgetAlerts', permissionRequest.run),
+        },
+        {
+          label: t('budgets.declineAlerts'),
+          onPress: () => changeSettings({ budgetAlerts: false }),
+        },
+      ]}
     />
   )
 }

@@ -25,8 +25,14 @@ export function BudgetHeader({ budgetMonth }: { budgetMonth: BudgetMonth | undef
   const { spentMinor, limitMinor } = sumBudgets(budgets)
   const remainingMinor = limitMinor - spentMinor
 
+  function getLabel(): string {
+    if (budgetMonth?.budgets.length === 0) return t('budgets.total')
+    return t(remainingMinor < 0 ? 'budgets.overBudgetBy' : 'budgets.leftToSpend')
+  }
+
   function getCaption(): string {
     if (!budgetMonth) return ' '
+    if (budgets.length === 0) return t('budgets.noneSet')
     if (budgetMonth.month !== getMonth(today) || remainingMinor <= 0)
       return t('budgets.count', { count: budgets.length })
     const { amountMinor, dayCount } = getDailyAllowance(
@@ -42,7 +48,7 @@ export function BudgetHeader({ budgetMonth }: { budgetMonth: BudgetMonth | undef
 
   return (
     <SummaryHeader
-      label={t(remainingMinor < 0 ? 'budgets.overBudgetBy' : 'budgets.leftToSpend')}
+      label={getLabel()}
       value={budgetMonth && formatMoney(Math.abs(remainingMinor))}
       color={remainingMinor < 0 ? 'onHeaderError' : 'onHeader'}
       caption={getCaption()}

@@ -50,7 +50,7 @@ export function ExportScreen(): ReactNode {
           tone="warning"
           icon="information-circle"
           message={t(`errors.${problem}`)}
-          action={problem === 'pdfTooLong' ? csvAction : undefined}
+          actions={problem === 'pdfTooLong' ? [csvAction] : undefined}
         />
       ) : (
         <Text variant="caption" color="textSecondary" align="center">

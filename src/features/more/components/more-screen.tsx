@@ -135,7 +135,7 @@ function BackupReminder(): ReactNode {
         tone="info"
         icon="shield-outline"
         message={t('backup.reminder')}
-        action={{ label: t('backup.backUpNow'), onPress: () => router.navigate('/backup') }}
+        actions={[{ label: t('backup.backUpNow'), onPress: () => router.navigate('/backup') }]}
       />
     )
   )
