@@ -48,11 +48,12 @@ export const TRADE_TOURS: Record<string, Tour> = {
     }
     await app.pressButton(t('common.moreActions'))
     await captureScreen('menu')
-    await app.pressButton(t('invoices.changePrefix'))
-    await captureScreen('prefix')
+    await app.pressButton(t('invoices.changeNumbering'))
+    await captureScreen('numbering')
     await app.pressButton(t('common.close'))
     for (const [name, number] of [
       ['cancelled', /INV-0002/],
+      ['overdue', /INV-0003/],
       ['paid', /INV-0004/],
       ['issued', /INV-0005/],
     ] as const) {

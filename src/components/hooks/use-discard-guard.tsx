@@ -1,4 +1,4 @@
-import { type Href, router, useNavigation } from 'expo-router'
+import { useNavigation } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import { useMemo, useRef } from 'react'
 
@@ -7,8 +7,8 @@ import { DiscardSheet } from '../sheets/discard-sheet'
 import { useOpenSheet } from '../sheets/sheet-provider'
 
 export interface FormExit {
-  /** Leaves the form without the discard question: to `nextRoute`, or else back. */
-  leave: (nextRoute?: Href) => void
+  /** Leaves the form without the discard question: through `navigate`, or else back. */
+  leave: (navigate?: () => void) => void
   hasLeft: () => boolean
 }
 
@@ -16,10 +16,9 @@ export function useFormExit(): FormExit {
   const hasLeftRef = useRef(false)
   return useMemo(
     () => ({
-      leave(nextRoute) {
+      leave(navigate = leaveScreen) {
         hasLeftRef.current = true
-        if (nextRoute) router.replace(nextRoute)
-        else leaveScreen()
+        navigate()
       },
       hasLeft: () => hasLeftRef.current,
     }),

@@ -20,9 +20,6 @@ export const MAX_LINE_COUNT = 500
 export const MAX_INVOICE_NOTES_LENGTH = 500
 export const MAX_COUNTRY_LENGTH = 60
 
-/** With the hyphen and a six-digit sequence, a number stays within Rule 46's 16 characters. */
-export const MAX_PREFIX_LENGTH = 9
-
 export function createInvoiceContent(today: LocalDate): InvoiceContent {
   return {
     date: today,
@@ -94,9 +91,3 @@ export const invoiceContentSchema: z.ZodType<InvoiceContent, InvoiceContent> = z
     ...failWith('dueDateBeforeDate'),
     path: ['dueDate'],
   })
-
-export const prefixSchema = z.object({
-  prefix: createOptionalTextSchema(MAX_PREFIX_LENGTH)
-    .toUpperCase()
-    .regex(/^[A-Z0-9]([A-Z0-9/-]*[A-Z0-9])?$/, failWith('prefixInvalid')),
-})

@@ -1,6 +1,6 @@
 import type { Reader, Transaction } from '@/db/database'
 import type { Book } from '@/db/schema'
-import { getBook, isInvoicePrefixTaken, updateBook } from '@/features/books/book-store'
+import { getBook, updateBook } from '@/features/books/book-store'
 import { deleteInvoiceDue, findInvoiceDue, upsertDue } from '@/features/dues/due-store'
 import { getSellerProfile } from '@/features/settings/seller-profile'
 import { getSettings } from '@/features/settings/settings-store'
@@ -193,14 +193,4 @@ export async function cancelInvoice(transaction: Transaction, invoiceId: string)
 export async function deleteDraft(transaction: Transaction, invoiceId: string): Promise<void> {
   await requireUnnumbered(transaction, invoiceId)
   await deleteInvoice(transaction, invoiceId)
-}
-
-export async function setInvoicePrefix(
-  transaction: Transaction,
-  { bookId, prefix }: { bookId: string; prefix: string },
-): Promise<void> {
-  if (await isInvoicePrefixTaken(transaction, bookId, prefix)) {
-    throw new AppError('prefixTaken', `prefix ${prefix} belongs to another book`)
-  }
-  await updateBook(transaction, bookId, { invoicePrefix: prefix })
 }

@@ -1,14 +1,14 @@
-import { and, desc, eq, inArray, max, sql } from 'drizzle-orm'
+import { and, eq, inArray, max, sql } from 'drizzle-orm'
 
 import type { Reader, Transaction } from '@/db/database'
-import { containsText, getRowId } from '@/db/expressions'
 import { dues, invoiceLines, invoices } from '@/db/schema'
-import { deduplicateBy, groupBy } from '@/lib/collections'
+import { invoiceNumberStem } from '@/features/books/book-store'
+import { groupBy } from '@/lib/collections'
 import type { LocalDate } from '@/lib/dates'
 import { createId } from '@/lib/id'
 import { normalizeText } from '@/lib/text'
 
-import type { Invoice, InvoiceClient, InvoiceContent, InvoiceLine, InvoiceStatus } from './invoice'
+import type { Invoice, InvoiceContent, InvoiceStatus } from './invoice'
 
 type InvoiceRow = typeof invoices.$inferSelect
 
@@ -22,14 +22,11 @@ export type StoredTotals = Pick<InvoiceRow, 'taxType' | 'subtotalMinor' | 'gstMi
 type InvoiceHeader = StoredTotals &
   Pick<InvoiceRow, 'id' | 'bookId' | 'status' | 'number' | 'seller'>
 
-const SUGGESTION_COUNT = 8
-const ITEM_SAMPLE_SIZE = 1000
-
 /** Requires a left join of `dues`. An issued invoice with nothing outstanding is paid. */
 export const invoiceStatus = sql<InvoiceStatus>`iif(
   ${invoices.status} = 'issued' and ${dues.paidMinor} is ${dues.amountMinor}, 'paid', ${invoices.status})`
 
-const CLIENT_COLUMNS = {
+export const CLIENT_COLUMNS = {
   clientName: invoices.clientName,
   clientContact: invoices.clientContact,
   clientGstin: invoices.clientGstin,
@@ -46,7 +43,7 @@ const DETAILS_COLUMNS = {
   notes: invoices.notes,
 }
 
-const LINE_COLUMNS = {
+export const LINE_COLUMNS = {
   description: invoiceLines.description,
   gstRate: invoiceLines.gstRate,
   hsnCode: invoiceLines.hsnCode,
@@ -101,6 +98,17 @@ export async function findInvoiceNumber(reader: Reader, invoiceId: string): Prom
   return row?.number ?? null
 }
 
+/** The highest sequence among a book's issued and cancelled invoices, or 0 when it has none. */
+export async function getLastIssuedSequence(reader: Reader, bookId: string): Promise<number> {
+  const sequence = sql`cast(substr(${invoices.number}, length(${invoiceNumberStem}) + 1) as integer)`
+  const row = await reader
+    .select({ sequence: max(sequence).mapWith(Number) })
+    .from(invoices)
+    .where(eq(invoices.bookId, bookId))
+    .get()
+  return row?.sequence ?? 0
+}
+
 /** The latest date among a book's issued invoices, or null when it has none. */
 export async function findLatestIssueDate(
   reader: Reader,
@@ -112,36 +120,6 @@ export async function findLatestIssueDate(
     .where(and(eq(invoices.bookId, bookId), eq(invoices.status, 'issued')))
     .get()
   return row?.date ?? null
-}
-
-/** Lists the clients whose name contains `text`, each as on its latest invoice, the most recent first. */
-export async function listClientSuggestions(
-  reader: Reader,
-  bookId: string,
-  text: string,
-): Promise<InvoiceClient[]> {
-  // With a single max(), SQLite takes the other columns from the row that holds the maximum.
-  const latestSequence = max(getRowId(invoices))
-  const rows = await reader
-    .select({ client: CLIENT_COLUMNS, latestSequence })
-    .from(invoices)
-    .where(and(eq(invoices.bookId, bookId), containsText(invoices.clientKey, text)))
-    .groupBy(invoices.clientKey)
-    .orderBy(desc(latestSequence))
-    .limit(SUGGESTION_COUNT)
-  return rows.map((row) => row.client)
-}
-
-/** Lists the distinct items of a book's latest invoice lines, the most recent first. */
-export async function listRecentItems(reader: Reader, bookId: string): Promise<InvoiceLine[]> {
-  const lines = await reader
-    .select(LINE_COLUMNS)
-    .from(invoices)
-    .innerJoin(invoiceLines, eq(invoiceLines.invoiceId, invoices.id))
-    .where(eq(invoices.bookId, bookId))
-    .orderBy(desc(invoices.date), desc(getRowId(invoices)))
-    .limit(ITEM_SAMPLE_SIZE)
-  return deduplicateBy(lines, (line) => normalizeText(line.description))
 }
 
 /** Inserts or updates an invoice and replaces its lines. */

@@ -49,6 +49,8 @@ export interface Invoice extends InvoiceDocument {
   id: string
 }
 
+export type InvoiceNumbering = Pick<Book, 'invoicePrefix' | 'nextInvoiceSequence'>
+
 export function getDueDate({ date, dueDate }: Pick<InvoiceContent, 'date' | 'dueDate'>): LocalDate {
   return dueDate ?? shiftDate(date, DEFAULT_PAYMENT_DAY_COUNT)
 }
@@ -56,7 +58,7 @@ export function getDueDate({ date, dueDate }: Pick<InvoiceContent, 'date' | 'due
 export function formatNextInvoiceNumber({
   invoicePrefix,
   nextInvoiceSequence,
-}: Pick<Book, 'invoicePrefix' | 'nextInvoiceSequence'>): string {
+}: InvoiceNumbering): string {
   return `${invoicePrefix}-${String(nextInvoiceSequence).padStart(4, '0')}`
 }
 

@@ -21,6 +21,11 @@ interface InvoiceToIssue {
   content: InvoiceContent
 }
 
+/** True when both parties have a GSTIN, which makes the address and HSN codes mandatory. */
+export function isBusinessSupply(seller: SellerProfile, client: InvoiceClient): boolean {
+  return isRegistered(seller) && client.clientGstin !== ''
+}
+
 function findDetailsProblem(invoice: InvoiceToIssue, currency: CurrencyCode): IssueProblem | null {
   const { exportCountry, exchangeRate } = invoice.content.details
   const errors: FieldErrors<InvoiceDetails> = {}
@@ -40,7 +45,7 @@ function findClientProblem(
       ? subtotalMinor
       : convertToPaise(subtotalMinor, getMinorUnitDigits(currency), details.exchangeRate)
   if (
-    client.clientGstin === '' &&
+    !isBusinessSupply(invoice.seller, client) &&
     !isExport(invoice) &&
     subtotalPaise < CLIENT_ADDRESS_THRESHOLD_PAISE
   )
@@ -52,9 +57,12 @@ function findClientProblem(
   return Object.keys(errors).length > 0 ? { kind: 'client', errors } : null
 }
 
-function findHsnProblem({ client, lines }: InvoiceContent): IssueProblem | null {
+function findHsnProblem({
+  seller,
+  content: { client, lines },
+}: InvoiceToIssue): IssueProblem | null {
   const lineIndex = lines.findIndex((line) => line.hsnCode === '')
-  return client.clientGstin !== '' && lineIndex >= 0 ? { kind: 'hsnCode', lineIndex } : null
+  return isBusinessSupply(seller, client) && lineIndex >= 0 ? { kind: 'hsnCode', lineIndex } : null
 }
 
 /** Returns the first thing that stops an invoice from being issued, or null. */
@@ -70,7 +78,7 @@ export function findIssueProblem(
   return (
     findDetailsProblem(invoice, currency) ??
     findClientProblem(invoice, totals.subtotalMinor, currency) ??
-    findHsnProblem(content)
+    findHsnProblem(invoice)
   )
 }
 

@@ -23,7 +23,7 @@ export function useEditorSheets(
     editClient: (errors) =>
       openSheet(
         <ClientSheet
-          client={document.content.client}
+          document={document}
           initialErrors={errors}
           onSave={(client) => updateContent({ client })}
         />,

@@ -16,9 +16,7 @@ import {
   type InvoiceSummary,
 } from './invoice-list-store'
 import { getInvoice } from './invoice-service'
-import { listClientSuggestions, listRecentItems } from './invoice-store'
-
-const ITEM_SUGGESTION_COUNT = 8
+import { listClientSuggestions, listRecentItems, SUGGESTION_COUNT } from './suggestion-store'
 
 export interface InvoiceWithPayments extends Invoice {
   due: Due | null
@@ -73,5 +71,5 @@ export function useItemSuggestions(text: string): InvoiceLine[] {
   const searchTerm = normalizeText(text)
   return items
     .filter((item) => normalizeText(item.description).includes(searchTerm))
-    .slice(0, ITEM_SUGGESTION_COUNT)
+    .slice(0, SUGGESTION_COUNT)
 }

@@ -11,18 +11,26 @@ import { MAX_ADDRESS_LENGTH } from '@/features/settings/seller-profile'
 import { parseGstin } from '@/lib/gstin'
 import type { FieldErrors } from '@/lib/validation'
 
-import type { InvoiceClient } from '../invoice'
+import type { InvoiceClient, InvoiceDocument } from '../invoice'
 import { clientSchema } from '../invoice-form'
+import { isBusinessSupply } from '../issue-requirements'
 import { useClientSuggestions } from '../use-invoices'
 import { StateField } from './state-field'
 
 interface ClientSheetProps {
-  client: InvoiceClient
+  document: InvoiceDocument
   initialErrors?: FieldErrors<InvoiceClient>
   onSave: (client: InvoiceClient) => void
 }
 
-export function ClientSheet({ client, initialErrors, onSave }: ClientSheetProps): ReactNode {
+export function ClientSheet({
+  document: {
+    seller,
+    content: { client },
+  },
+  initialErrors,
+  onSave,
+}: ClientSheetProps): ReactNode {
   const { t } = useTranslation()
   const form = useSheetForm({
     initialDraft: client,
@@ -54,6 +62,7 @@ export function ClientSheet({ client, initialErrors, onSave }: ClientSheetProps)
       />
       <TextField
         label={t('invoices.clientAddress')}
+        placeholder={isBusinessSupply(seller, form.draft) ? t('invoices.neededToIssue') : undefined}
         multiline
         maxLength={MAX_ADDRESS_LENGTH}
         {...form.getFieldProps('clientAddress')}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -27,8 +28,8 @@ import { useEditorSheets } from '../use-editor-sheets'
 import { useIssueFlow } from '../use-issue-flow'
 import { InvoiceEditorBody } from './invoice-editor-body'
 import { InvoiceHeaderActions } from './invoice-header-actions'
+import { NumberingSheet } from './numbering-sheet'
 import { PreviewButton, ShareButton } from './pdf-actions'
-import { PrefixSheet } from './prefix-sheet'
 import { TotalsBar } from './totals-bar'
 
 interface InvoiceEditorProps {
@@ -76,7 +77,8 @@ export function InvoiceEditor({ initialInvoice, initialContent }: InvoiceEditorP
     showToast(
       t(correctedInvoice ? 'invoices.corrected' : 'invoices.issued', { number: document.number }),
     )
-    exit.leave(correctedInvoice ? undefined : `/invoice/${id}`)
+    if (correctedInvoice) exit.leave()
+    else exit.leave(() => router.replace(`/invoice/${id}`))
   })
 
   const saveAsDraft: SubmitAction = async ({ resetDraft }) => {
@@ -100,9 +102,9 @@ export function InvoiceEditor({ initialInvoice, initialContent }: InvoiceEditorP
 
   const draftMenuItems: MenuItem[] = [
     {
-      label: t('invoices.changePrefix'),
+      label: t('invoices.changeNumbering'),
       icon: 'text-outline',
-      onPress: () => openSheet(<PrefixSheet />),
+      onPress: () => openSheet(<NumberingSheet />),
     },
     {
       label: t('invoices.deleteDraft'),

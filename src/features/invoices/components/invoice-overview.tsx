@@ -6,12 +6,17 @@ import { HeadlineFigure } from '@/components/data/headline-figure'
 import { Card, CardContent, RowCard } from '@/components/layout/card'
 import { Section } from '@/components/layout/section'
 import { ScrollBody } from '@/components/layout/stack-screen'
+import { useOpenSheet } from '@/components/sheets/sheet-provider'
 import { useLanguage } from '@/components/theme/appearance'
 import { Banner } from '@/components/ui/banner'
 import { Text } from '@/components/ui/text'
 import { useFormatMoney } from '@/features/books/use-books'
 import { PaymentRow } from '@/features/dues/components/payment-row'
+import { ReminderSheet } from '@/features/dues/components/reminder-sheet'
+import type { Due } from '@/features/dues/due-store'
 import { formatDate } from '@/lib/date-format'
+import { countDaysBetween } from '@/lib/dates'
+import { useToday } from '@/platform/today'
 
 import { listTaxComponents } from '../gst-rules'
 import { getDueDate } from '../invoice'
@@ -23,7 +28,7 @@ export function InvoiceOverview({ invoice }: { invoice: InvoiceWithPayments }): 
   const { t } = useTranslation()
   const language = useLanguage()
   const formatMoney = useFormatMoney()
-  const { status, content, paidMinor, payments } = invoice
+  const { status, content, due, paidMinor, payments } = invoice
   const totals = getDocumentTotals(invoice)
 
   return (
@@ -36,6 +41,7 @@ export function InvoiceOverview({ invoice }: { invoice: InvoiceWithPayments }): 
       ) : (
         <HeadlineFigure label={t('invoices.grandTotal')} value={formatMoney(totals.totalMinor)} />
       )}
+      {status === 'issued' && due && <OverdueBanner due={due} />}
       {status === 'cancelled' && (
         <Banner tone="neutral" icon="close-circle" message={t('invoices.cancelledNotice')} />
       )}
@@ -75,5 +81,25 @@ export function InvoiceOverview({ invoice }: { invoice: InvoiceWithPayments }): 
         </Section>
       )}
     </ScrollBody>
+  )
+}
+
+function OverdueBanner({ due }: { due: Due }): ReactNode {
+  const { t } = useTranslation()
+  const openSheet = useOpenSheet()
+  const lateDayCount = countDaysBetween(due.dueDate, useToday())
+  if (lateDayCount <= 0) return null
+  return (
+    <Banner
+      tone="error"
+      icon="time"
+      message={t('invoices.paymentLate', { count: lateDayCount })}
+      actions={[
+        {
+          label: t('invoices.sendReminder'),
+          onPress: () => openSheet(<ReminderSheet dues={[due]} />),
+        },
+      ]}
+    />
   )
 }

@@ -15,6 +15,7 @@ import type { FieldErrors } from '@/lib/validation'
 
 import { isRegistered, listGstRates } from '../gst-rules'
 import type { InvoiceDocument, InvoiceLine } from '../invoice'
+import { isBusinessSupply } from '../issue-requirements'
 import {
   createLineDraft,
   createLineSchema,
@@ -39,7 +40,7 @@ export function LineSheet({
   document: {
     seller,
     taxType,
-    content: { lines },
+    content: { client, lines },
   },
   lineIndex,
   initialErrors,
@@ -112,6 +113,9 @@ export function LineSheet({
       <FieldPair>
         <TextField
           label={t('invoices.hsnCode')}
+          placeholder={t(
+            isBusinessSupply(seller, client) ? 'invoices.neededToIssue' : 'common.optional',
+          )}
           inputMode="numeric"
           maxLength={8}
           {...form.getFieldProps('hsnCode')}
