@@ -49,6 +49,9 @@ export async function hasRecords(reader: Reader, bookId: string): Promise<boolea
   return false
 }
 
+/** An invoice's number without its sequence, such as `INV-`. */
+export const invoiceNumberStem = sql`rtrim(${invoices.number}, '0123456789')`
+
 /** True when another book has `prefix` now, or has issued an invoice with it. */
 export async function isInvoicePrefixTaken(
   reader: Reader,
@@ -62,12 +65,7 @@ export async function isInvoicePrefixTaken(
   const [invoice] = await reader
     .select({ id: invoices.id })
     .from(invoices)
-    .where(
-      and(
-        ne(invoices.bookId, bookId),
-        sql`rtrim(${invoices.number}, '0123456789') = ${`${prefix}-`}`,
-      ),
-    )
+    .where(and(ne(invoices.bookId, bookId), eq(invoiceNumberStem, `${prefix}-`)))
     .limit(1)
   return book !== undefined || invoice !== undefined
 }

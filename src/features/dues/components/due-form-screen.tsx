@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router'
+import { router, useLocalSearchParams } from 'expo-router'
 import { type ReactNode, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -11,11 +11,14 @@ import { TextField } from '@/components/fields/text-field'
 import { useFormExit } from '@/components/hooks/use-discard-guard'
 import { useForm } from '@/components/hooks/use-form'
 import { FormScreen } from '@/components/layout/form-screen'
+import { leaveScreen } from '@/components/layout/stack-screen'
 import { DeleteButton } from '@/components/ui/delete-button'
 import { SegmentedControl } from '@/components/ui/segmented-control'
+import { useShowToast } from '@/components/ui/toast'
 import { DUE_DIRECTIONS, type DueDirection, MAX_NOTE_LENGTH } from '@/db/schema'
 import { useCommand } from '@/db/use-database'
 import { useActiveBook, useFormatMoney } from '@/features/books/use-books'
+import { createId } from '@/lib/id'
 import { useToday } from '@/platform/today'
 
 import {
@@ -30,6 +33,10 @@ import type { Due } from '../due-store'
 import { useDue, usePartySuggestions } from '../use-dues'
 import { ContactField } from './contact-field'
 
+function returnToDueList(direction: DueDirection): void {
+  router.dismissTo({ pathname: '/dues', params: { direction, visitId: createId() } })
+}
+
 /** With `partyDueId`, the new due starts with that due's party, contact and direction. */
 export function NewDueScreen(): ReactNode {
   const today = useToday()
@@ -38,7 +45,12 @@ export function NewDueScreen(): ReactNode {
     partyDueId?: string
   }>()
   if (partyDueId) return <NewPartyDue partyDueId={partyDueId} />
-  return <DueForm initialDraft={createDueDraft({ direction, party: '', contact: '' }, today)} />
+  return (
+    <DueForm
+      initialDraft={createDueDraft({ direction, party: '', contact: '' }, today)}
+      onSaved={returnToDueList}
+    />
+  )
 }
 
 function NewPartyDue({ partyDueId }: { partyDueId: string }): ReactNode {
@@ -62,17 +74,29 @@ export function EditDueScreen(): ReactNode {
   )
 }
 
-function DueForm({ due, initialDraft }: { due?: Due; initialDraft: DueDraft }): ReactNode {
+interface DueFormProps {
+  /** Absent for a new due. */
+  due?: Due
+  initialDraft: DueDraft
+  onSaved?: (direction: DueDirection) => void
+}
+
+function DueForm({ due, initialDraft, onSaved = leaveScreen }: DueFormProps): ReactNode {
   const { t } = useTranslation()
   const { id: bookId, currency } = useActiveBook()
   const formatMoney = useFormatMoney()
+  const showToast = useShowToast()
   const writeDue = useCommand(saveDue)
   const deleteDue = useCommand(removeDue)
   const exit = useFormExit()
   const form = useForm({
     initialDraft,
     schema: useMemo(() => createDueSchema(currency), [currency]),
-    onSubmit: (values) => writeDue({ bookId, dueId: due?.id, values }).then(() => exit.leave()),
+    async onSubmit(values) {
+      await writeDue({ bookId, dueId: due?.id, values })
+      showToast(t('dues.saved', { amount: formatMoney(values.amountMinor) }))
+      exit.leave(() => onSaved(values.direction))
+    },
   })
   const suggestions = usePartySuggestions(form.draft.party)
 
@@ -99,6 +123,7 @@ function DueForm({ due, initialDraft }: { due?: Due; initialDraft: DueDraft }): 
       <SuggestingField
         label={t('dues.party')}
         autoCapitalize="words"
+        autoFocus={initialDraft.party === ''}
         maxLength={MAX_PARTY_NAME_LENGTH}
         suggestions={suggestions}
         getText={({ party }) => party}
@@ -111,6 +136,7 @@ function DueForm({ due, initialDraft }: { due?: Due; initialDraft: DueDraft }): 
           due?.paidMinor ? t('dues.alreadyPaid', { amount: formatMoney(due.paidMinor) }) : undefined
         }
         currency={currency}
+        autoFocus={!due && initialDraft.party !== ''}
         {...form.getFieldProps('amount')}
       />
       <FieldPair>

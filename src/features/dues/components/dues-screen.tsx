@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { router, useLocalSearchParams } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -21,10 +21,19 @@ import { useDues, useDueTotals } from '../use-dues'
 import { DueCard } from './due-card'
 
 export function DuesScreen(): ReactNode {
+  // The form passes a new `visitId` with the direction of its due, to reset the list to that due.
+  const { direction = 'owed', visitId } = useLocalSearchParams<{
+    direction?: DueDirection
+    visitId?: string
+  }>()
+  return <DueList key={visitId} initialDirection={direction} />
+}
+
+function DueList({ initialDirection }: { initialDirection: DueDirection }): ReactNode {
   const { t } = useTranslation()
   const formatMoney = useFormatMoney()
   const search = useSearch()
-  const [direction, setDirection] = useState<DueDirection>('owed')
+  const [direction, setDirection] = useState(initialDirection)
   const [showsSettled, setShowsSettled] = useState(false)
   const totals = useDueTotals(direction)
   const duesQuery = useDues({
