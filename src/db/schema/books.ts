@@ -1,4 +1,12 @@
-import { check, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core'
+import type { NotNull } from 'drizzle-orm'
+import {
+  check,
+  integer,
+  sqliteTable,
+  type SQLiteTextBuilderInitial,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core'
 
 import type { CurrencyCode } from '@/lib/currency'
 
@@ -26,6 +34,15 @@ export const books = sqliteTable(
 )
 export type Book = typeof books.$inferSelect
 
+/** The column that ties a record to its book. Deleting the book deletes the record. */
+export function createBookIdColumn(): NotNull<
+  SQLiteTextBuilderInitial<'book_id', [string, ...string[]], number | undefined>
+> {
+  return text('book_id')
+    .notNull()
+    .references(() => books.id, { onDelete: 'cascade' })
+}
+
 /** Ionicons glyph names. Stored categories refer to them, so names are only ever added. */
 // prettier-ignore
 export const CATEGORY_ICONS = [
@@ -40,9 +57,7 @@ export const categories = sqliteTable(
   'categories',
   {
     id: text('id').primaryKey(),
-    bookId: text('book_id')
-      .notNull()
-      .references(() => books.id, { onDelete: 'cascade' }),
+    bookId: createBookIdColumn(),
     kind: text('kind', { enum: ENTRY_TYPES }).notNull(),
     name: text('name').notNull(),
     /** Identifies a default category until it is renamed; its name then follows the language. */

@@ -1,15 +1,13 @@
 import { check, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core'
 
-import { books, categories } from './books'
+import { categories, createBookIdColumn } from './books'
 import { isIntegerFrom } from './constraints'
 
 export const budgets = sqliteTable(
   'budgets',
   {
     id: text('id').primaryKey(),
-    bookId: text('book_id')
-      .notNull()
-      .references(() => books.id, { onDelete: 'cascade' }),
+    bookId: createBookIdColumn(),
     categoryId: text('category_id')
       .notNull()
       .references(() => categories.id),

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm'
 import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 
-import { books } from './books'
+import { createBookIdColumn } from './books'
 import { isDate, isEnumValue, isIntegerFrom } from './constraints'
 import { entries } from './entries'
 import { invoices } from './invoices'
@@ -14,9 +14,7 @@ export const dues = sqliteTable(
   'dues',
   {
     id: text('id').primaryKey(),
-    bookId: text('book_id')
-      .notNull()
-      .references(() => books.id, { onDelete: 'cascade' }),
+    bookId: createBookIdColumn(),
     direction: text('direction', { enum: DUE_DIRECTIONS }).notNull(),
     party: text('party').notNull(),
     /** The normalized party name. Dues with one key belong to one party. */

@@ -8,7 +8,7 @@ import {
   text,
 } from 'drizzle-orm/sqlite-core'
 
-import { books, categories, ENTRY_TYPES } from './books'
+import { categories, createBookIdColumn, ENTRY_TYPES } from './books'
 import { hasLength, isDate, isIntegerFrom } from './constraints'
 
 export const MAX_NOTE_LENGTH = 200
@@ -19,9 +19,7 @@ export const entries = sqliteTable(
     /** The rowid. It orders the entries of one day. */
     sequence: integer('sequence').primaryKey(),
     id: text('id').notNull().unique(),
-    bookId: text('book_id')
-      .notNull()
-      .references(() => books.id, { onDelete: 'cascade' }),
+    bookId: createBookIdColumn(),
     type: text('type', { enum: ENTRY_TYPES }).notNull(),
     amountMinor: integer('amount_minor').notNull(),
     date: text('date').notNull(),

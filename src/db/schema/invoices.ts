@@ -3,7 +3,7 @@ import { check, index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-o
 
 import type { StateCode } from '@/lib/gst-states'
 
-import { books } from './books'
+import { createBookIdColumn } from './books'
 import { isDate, isEnumValue, isIntegerFrom } from './constraints'
 import type { SellerProfile } from './settings'
 
@@ -17,9 +17,7 @@ export const invoices = sqliteTable(
   'invoices',
   {
     id: text('id').primaryKey(),
-    bookId: text('book_id')
-      .notNull()
-      .references(() => books.id, { onDelete: 'cascade' }),
+    bookId: createBookIdColumn(),
     status: text('status', { enum: STORED_STATUSES }).notNull(),
     /** Null until issue. Unique across books, because they share one GSTIN. */
     number: text('number').unique(),
