@@ -9,6 +9,7 @@ import {
   openMoreScreen,
   recordPayment,
   restartOn,
+  startFirstInvoice,
 } from './user-actions'
 
 test.describe.configure({ timeout: 600_000 })
@@ -113,14 +114,7 @@ test('a freelancer ends the month with every numbered invoice in the register', 
 
   await restartOnDay(app, 4)
   await createFirstBook(app, 'Studio')
-  await app.openTab('Invoices')
-  await app.pressButton('New invoice')
-  await app.pressButton('Start free trial')
-  await app.pressButton(/Add your GSTIN/)
-  await app.fillField('Business name', 'Sample Studio')
-  await app.fillField('Your GSTIN', '29ZZZPZ0001Z1Z5')
-  await app.fillField('Business address', 'Bengaluru')
-  await app.pressButton('Save')
+  await startFirstInvoice(app)
   await app.pressButton('Add client')
   await app.fillField('Client name', 'Delhi Press')
   await app.fillField('Client GSTIN', '07ZZZCZ0005ZAZP')

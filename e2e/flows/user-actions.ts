@@ -47,3 +47,15 @@ export async function recordPayment(app: AppDriver) {
   await app.pressButton('Record payment')
   await expect(app.getText(/^Payment of .+ recorded$/)).toBeVisible()
 }
+
+/** Opens the first invoice of a new trial, as a seller who is registered in Karnataka. */
+export async function startFirstInvoice(app: AppDriver) {
+  await app.openTab('Invoices')
+  await app.pressButton('New invoice')
+  await app.pressButton('Start free trial')
+  await app.pressButton(/Add your GSTIN/)
+  await app.fillField('Business name', 'Sample Studio')
+  await app.fillField('Your GSTIN', '29zzzpz0001z1z5')
+  await app.fillField('Business address', 'Bengaluru')
+  await app.pressButton('Save')
+}

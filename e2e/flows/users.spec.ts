@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test'
 
 import { test } from '../app-driver'
-import { addExpense, createFirstBook } from './user-actions'
+import { addExpense, createFirstBook, startFirstInvoice } from './user-actions'
 
 test('an entry is still there after a restart', async ({ app, page }) => {
   await createFirstBook(app, 'Home')
@@ -63,14 +63,7 @@ test('a shopkeeper takes a part payment against three credits', async ({ app }) 
 
 test('a freelancer issues an inter-state invoice and shares its PDF', async ({ app, page }) => {
   await createFirstBook(app, 'Studio')
-  await app.openTab('Invoices')
-  await app.pressButton('New invoice')
-  await app.pressButton('Start free trial')
-  await app.pressButton(/Add your GSTIN/)
-  await app.fillField('Business name', 'Sample Studio')
-  await app.fillField('Your GSTIN', '29zzzpz0001z1z5')
-  await app.fillField('Business address', 'Bengaluru')
-  await app.pressButton('Save')
+  await startFirstInvoice(app)
   await app.pressButton('Add client')
   await app.fillField('Client name', 'Pune Design Co')
   await app.fillField('Client address', 'Pune')

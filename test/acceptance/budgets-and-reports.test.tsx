@@ -19,10 +19,15 @@ describe('check 4: a Food budget of ₹1,000 with ₹790 spent, then ₹20', () 
     await addExpense('20')
   })
 
-  it('is yellow at 81%', async () => {
+  it('is at 81%', async () => {
     await openTab('Budgets')
 
     expect(screen.getByText('81%')).toBeVisible()
+  })
+
+  it('is yellow', async () => {
+    await openTab('Budgets')
+
     expect(screen.getByTestId('progress-fill')).toHaveStyle({
       backgroundColor: THEMES.light.colors.warningFill,
     })
@@ -37,11 +42,16 @@ describe('check 4: a Food budget of ₹1,000 with ₹790 spent, then ₹20', () 
     })
   })
 
-  it('fires one notification for the ₹200 and none for more', async () => {
+  it('fires one notification for the ₹200', async () => {
     await addExpense('200')
-    expect(app.platform.notifications.showNow).toHaveBeenCalledTimes(1)
 
+    expect(app.platform.notifications.showNow).toHaveBeenCalledTimes(1)
+  })
+
+  it('fires no second notification for more', async () => {
+    await addExpense('200')
     await addExpense('50')
+
     expect(app.platform.notifications.showNow).toHaveBeenCalledTimes(1)
   })
 })

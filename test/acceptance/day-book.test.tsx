@@ -20,12 +20,19 @@ it('check 1: onboarding opens an empty Day Book under the name of the book', asy
   expect(screen.getByRole('button', { name: 'Shop, switch book' })).toBeVisible()
 })
 
-it('check 2: an expense of 120+35 appears under today with a net of −₹155.00', async () => {
-  await (await createOnboardedApp()).launch()
-  await addExpense('120+35')
+describe('check 2: an expense of 120+35', () => {
+  beforeEach(async () => {
+    await (await createOnboardedApp()).launch()
+    await addExpense('120+35')
+  })
 
-  expect(screen.getByLabelText('Today. In ₹0.00 · Out ₹155.00. Net −₹155.00')).toBeVisible()
-  expect(screen.getByRole('button', { name: 'Food' })).toHaveTextContent(/−₹155\.00/)
+  it('is listed as −₹155.00', () => {
+    expect(screen.getByRole('button', { name: 'Food' })).toHaveTextContent(/−₹155\.00/)
+  })
+
+  it('gives today a net of −₹155.00', () => {
+    expect(screen.getByLabelText('Today. In ₹0.00 · Out ₹155.00. Net −₹155.00')).toBeVisible()
+  })
 })
 
 describe('check 3: an existing entry', () => {

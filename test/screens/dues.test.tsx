@@ -35,13 +35,20 @@ it('records the matching income entry', async () => {
   ])
 })
 
-it('records no entry when the offer is declined', async () => {
-  await pressButton('Settle')
-  await setSwitch('Add as income in the Day Book', false)
-  await pressButton('Record payment')
+describe('settling with the entry declined', () => {
+  beforeEach(async () => {
+    await pressButton('Settle')
+    await setSwitch('Add as income in the Day Book', false)
+    await pressButton('Record payment')
+  })
 
-  expect(screen.getByText('Nobody owes you')).toBeVisible()
-  expect(await app.book.listEntries()).toEqual([])
+  it('settles the due', () => {
+    expect(screen.getByText('Nobody owes you')).toBeVisible()
+  })
+
+  it('records no entry', async () => {
+    expect(await app.book.listEntries()).toEqual([])
+  })
 })
 
 it('explains a refused overpayment', async () => {

@@ -53,13 +53,20 @@ describe('import', () => {
     expect(await screen.findByText('Kirana')).toBeVisible()
   })
 
-  it('keeps the preview on a full disk', async () => {
-    await chooseStatement()
-    app.device.isDiskFull = true
-    await pressButton('Import 1 entry')
+  describe('on a full disk', () => {
+    beforeEach(async () => {
+      await chooseStatement()
+      app.device.isDiskFull = true
+      await pressButton('Import 1 entry')
+    })
 
-    expect(screen.getByText(/^Your phone's storage is full/)).toBeVisible()
-    expect(screen.getByRole('button', { name: 'Import 1 entry' })).toBeEnabled()
+    it('says what happened', () => {
+      expect(screen.getByText(/^Your phone's storage is full/)).toBeVisible()
+    })
+
+    it('keeps the preview for a retry', () => {
+      expect(screen.getByRole('button', { name: 'Import 1 entry' })).toBeEnabled()
+    })
   })
 
   it('explains a failed file picker', async () => {

@@ -99,15 +99,22 @@ describe('an issued invoice of ₹1,180', () => {
     await pressButton(channel)
   }
 
-  it('is paid in full while its entry is lowered for TDS', async () => {
-    await pressButton('Mark paid')
-    await fillField('Amount for the Day Book', '1080')
-    await pressButton('Record payment')
+  describe('marked paid with a lower Day Book amount for TDS', () => {
+    beforeEach(async () => {
+      await pressButton('Mark paid')
+      await fillField('Amount for the Day Book', '1080')
+      await pressButton('Record payment')
+    })
 
-    expect(screen.getByText('Paid')).toBeVisible()
-    expect(await app.book.listEntries()).toMatchObject([
-      { amountMinor: 1080_00, note: 'Lotus Cafe · INV-0001' },
-    ])
+    it('is paid in full', () => {
+      expect(screen.getByText('Paid')).toBeVisible()
+    })
+
+    it('has an entry of the lower amount', async () => {
+      expect(await app.book.listEntries()).toMatchObject([
+        { amountMinor: 1080_00, note: 'Lotus Cafe · INV-0001' },
+      ])
+    })
   })
 
   it('takes a correction after a confirm step', async () => {
@@ -165,10 +172,15 @@ describe('an issued invoice of ₹1,180', () => {
       expect(screen.getByText(expectedMessage)).toBeVisible()
     })
 
-    it('is shared on retry', async () => {
+    it('removes the message on retry', async () => {
       await pressButton('Other apps')
 
       expect(screen.queryByText(expectedMessage)).toBeNull()
+    })
+
+    it('is shared on retry', async () => {
+      await pressButton('Other apps')
+
       expect(app.getSharedFile().name).toBe('INV-0001.pdf')
     })
   })
