@@ -7,7 +7,6 @@ import { Field, type FieldLabels, useFieldStyles } from './field'
 
 interface PickerFieldProps extends FieldLabels {
   text: string
-
   icon?: IconName
   onPress: () => void
 }

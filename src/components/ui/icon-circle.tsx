@@ -1,15 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { sumBy } from '@/lib/collections'
-import { getInitials, normalizeText } from '@/lib/text'
-import { getAccentByIndex, getTint, RADIUS } from '@/lib/theme'
+import { getTint, RADIUS } from '@/lib/theme'
 
 import { useTheme } from '../theme/appearance'
 import { Icon, type IconName } from './icon'
-import { Text } from './text'
 
-const DEFAULT_SIZE = 40
+export const ROW_CIRCLE_SIZE = 40
 
 export function Circle({
   size,
@@ -37,7 +34,7 @@ interface IconCircleProps {
 export function IconCircle({
   icon,
   accent,
-  size = DEFAULT_SIZE,
+  size = ROW_CIRCLE_SIZE,
   isFilled = false,
 }: IconCircleProps): ReactNode {
   const { colors, getAccent } = useTheme()
@@ -51,20 +48,6 @@ export function IconCircle({
         color={isFilled ? 'surface' : 'primary'}
         accent={isFilled ? undefined : accent}
       />
-    </Circle>
-  )
-}
-
-/** Initials on a colour that is derived from the name, so a party looks the same everywhere. */
-export function Avatar({ name }: { name: string }): ReactNode {
-  const { getAccent } = useTheme()
-  const colorIndex = sumBy([...normalizeText(name)], (character) => character.charCodeAt(0))
-  const color = getAccent(getAccentByIndex(colorIndex))
-  return (
-    <Circle size={DEFAULT_SIZE} color={getTint(color)}>
-      <Text weight="semibold" allowFontScaling={false} style={{ color }}>
-        {getInitials(name)}
-      </Text>
     </Circle>
   )
 }

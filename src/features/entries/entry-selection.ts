@@ -30,6 +30,7 @@ export function bindSelection({
     type: type ?? null,
     categoryId: categoryId ?? null,
     searchTerm: search?.term ?? null,
+    // Ids have one length and no comma, so a substring match in the joined text is exact.
     searchCategoryIds: search?.categoryIds.length ? search.categoryIds.join() : null,
   }
 }

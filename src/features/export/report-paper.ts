@@ -93,13 +93,13 @@ export async function renderReportPaper(reader: Reader, request: ExportRequest):
   const hasEntries = request.kind === 'entriesPdf'
   const title = hasEntries ? 'Cash book' : 'Summary'
   const subtitle = request.range ? formatDateRange(request.range, 'en') : 'All dates'
-  const sections: Block[][] = []
+  const blocks: Block[] = []
   for (const book of request.books) {
-    sections.push([
+    blocks.push(
       createBand({ name: book.name, details: `Amounts in ${book.currency}`, title, subtitle }),
-    ])
-    sections.push(await createSummaryBlocks(reader, book, request))
-    if (hasEntries) sections.push(await createEntryBlocks(reader, book, request))
+      ...(await createSummaryBlocks(reader, book, request)),
+    )
+    if (hasEntries) blocks.push(...(await createEntryBlocks(reader, book, request)))
   }
-  return renderPaper(`${title}, ${subtitle}`, sections.flat())
+  return renderPaper(`${title}, ${subtitle}`, blocks)
 }

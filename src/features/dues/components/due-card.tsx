@@ -9,7 +9,7 @@ import { RowCard } from '@/components/layout/card'
 import { Column, Row } from '@/components/layout/flex'
 import { useOpenSheet } from '@/components/sheets/sheet-provider'
 import { Button } from '@/components/ui/button'
-import { Avatar } from '@/components/ui/icon-circle'
+import { Avatar } from '@/components/ui/avatar'
 import { useFormatMoney } from '@/features/books/use-books'
 import { SPACE } from '@/lib/theme'
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { joinDetails, ListRow } from '@/components/data/list-row'
 import { RowCard } from '@/components/layout/card'
 import { Icon } from '@/components/ui/icon'
-import { Avatar } from '@/components/ui/icon-circle'
+import { Avatar } from '@/components/ui/avatar'
 import { useFormatMoney } from '@/features/books/use-books'
 
 import { getPlaceOfSupply, isRegistered, listTaxComponents } from '../gst-rules'
