@@ -80,7 +80,7 @@ export function Sheet({
               <View collapsable={false}>
                 <View style={styles.handle} />
                 <Row style={styles.header}>
-                  <Text role="heading" variant="heading" numberOfLines={3} style={styles.flexible}>
+                  <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
                     {title}
                   </Text>
                   <IconButton
@@ -134,6 +134,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.outline,
   },
   header: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
+  title: { flex: 1, paddingVertical: SPACE.sm },
   padded: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.xs },
   rows: { paddingBottom: SPACE.md },
   footer: { paddingTop: SPACE.xs, paddingBottom: SPACE.lg },

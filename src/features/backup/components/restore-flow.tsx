@@ -81,9 +81,12 @@ function PassphraseStep({
       onOpened({ ...backupFile, ...(await inspectBackup(backupCipher, backupFile)) })
     },
   })
+  const { errorCode } = form.submission
+  const isPassphraseWrong = errorCode === 'backupWrongPassphrase'
+  const fieldProps = form.getFieldProps('passphrase')
   const footer = (
     <>
-      <ErrorBanner errorCode={form.submission.errorCode} />
+      {!isPassphraseWrong && <ErrorBanner errorCode={errorCode} />}
       <Button
         label={t('backup.open')}
         isBusy={form.submission.isPending}
@@ -107,7 +110,8 @@ function PassphraseStep({
           label={t('backup.passphrase')}
           hint={t('backup.openHint')}
           autoFocus
-          {...form.getFieldProps('passphrase')}
+          {...fieldProps}
+          error={isPassphraseWrong ? t(`errors.${errorCode}`) : fieldProps.error}
         />
       </ScrollBody>
     </StackScreen>

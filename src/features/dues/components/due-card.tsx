@@ -45,7 +45,7 @@ export const DueCard = memo(function DueCard({ due }: { due: Due }): ReactNode {
               t('dues.dueOn', { date: getShortLabel(due.dueDate) }),
               due.note,
             )}
-            subtitleLines={2}
+            subtitleLines={3}
             leading={<Avatar name={due.party} />}
             value={formatMoney(isOpen ? due.outstandingMinor : due.amountMinor)}
             valueDetail={<DueBadge due={due} />}

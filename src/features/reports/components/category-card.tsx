@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Card } from '@/components/layout/card'
 import { Column, Row } from '@/components/layout/flex'
@@ -18,7 +18,7 @@ import { useEntryFilter } from '@/features/entries/use-entry-filter'
 import { sumBy } from '@/lib/collections'
 import { createId } from '@/lib/id'
 import { getMonthRange } from '@/lib/months'
-import { SPACE } from '@/lib/theme'
+import { MAX_CONTROL_FONT_SCALE, SPACE } from '@/lib/theme'
 
 import { formatShare, splitSmallestTotals } from '../chart-data'
 import type { MonthReport } from '../report-service'
@@ -36,6 +36,7 @@ export function CategoryCard({
 }): ReactNode {
   const { t } = useTranslation()
   const { colors, getAccent } = useTheme()
+  const hasLargeText = useWindowDimensions().fontScale > MAX_CONTROL_FONT_SCALE
   const getName = useCategoryName()
   const [, setFilter] = useEntryFilter()
   const [isExpanded, setIsExpanded] = useState(false)
@@ -74,9 +75,9 @@ export function CategoryCard({
       <Text role="heading" variant="heading">
         {t(`reports.byCategory.${type}`)}
       </Text>
-      <View style={styles.body}>
+      <View style={[styles.body, !hasLargeText && styles.sideBySide]}>
         <CategoryDonut slices={items} totalLabel={t(`reports.donutTotal.${type}`)} />
-        <View style={styles.legend}>
+        <View style={hasLargeText ? styles.legendBelow : styles.legendBeside}>
           {items.map((item) => (
             <LegendRow key={item.key} item={item} totalMinor={totalMinor} />
           ))}
@@ -100,7 +101,7 @@ function LegendRow({ item, totalMinor }: { item: LegendItem; totalMinor: number 
       <Circle size={10} color={item.color} />
       <Column isFlexible>
         <Row gap="sm">
-          <Text variant="caption" numberOfLines={1} style={styles.label}>
+          <Text variant="caption" numberOfLines={2} style={styles.label}>
             {item.label}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -116,9 +117,17 @@ function LegendRow({ item, totalMinor }: { item: LegendItem; totalMinor: number 
 }
 
 const styles = StyleSheet.create({
-  body: { flexDirection: 'row', alignItems: 'center', gap: 20 },
-  legend: { flex: 1 },
+  body: { alignItems: 'center', gap: SPACE.lg },
+  sideBySide: { flexDirection: 'row' },
+  legendBeside: { flex: 1 },
+  legendBelow: { alignSelf: 'stretch' },
   smallest: { paddingTop: SPACE.sm, borderTopWidth: 1 },
-  row: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  row: {
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.xs,
+  },
   label: { flex: 1 },
 })

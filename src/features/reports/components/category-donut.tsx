@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   donut: {
     width: DONUT_SIZE,
     height: DONUT_SIZE,
-    margin: -10,
+    margin: -6,
     alignItems: 'center',
     justifyContent: 'center',
   },
