@@ -53,6 +53,7 @@ module.exports = defineConfig([
         },
       ],
       'import/no-named-as-default-member': 'off',
+      curly: ['error', 'multi-line'],
       'no-nested-ternary': 'error',
     },
   },

@@ -48,10 +48,12 @@ function checkAndroidConfig({
     .map((intent) => intent.data?.[0]?.$['android:scheme'])
 
   assert.deepEqual(listPermissions(false), ALLOWED_PERMISSIONS)
-  for (const name of REMOVED_PERMISSIONS)
+  for (const name of REMOVED_PERMISSIONS) {
     assert.ok(listPermissions(true).includes(name), `${name} is not removed`)
-  for (const scheme of URL_SCHEMES)
+  }
+  for (const scheme of URL_SCHEMES) {
     assert.ok(queriedSchemes.includes(scheme), `${scheme} is not queried`)
+  }
   assert.equal(manifest.application?.[0]?.$['android:allowBackup'], 'false')
   assert.equal(
     gradleProperties.find(({ key }) => key === 'expo.sqlite.useSQLCipher')?.value,

@@ -66,8 +66,9 @@ export const browserPlatform: Platform = {
   notifications: {
     getPermission: async () => devSwitches.get().notifications,
     async requestPermission() {
-      if (devSwitches.get().notifications === 'undetermined')
+      if (devSwitches.get().notifications === 'undetermined') {
         devSwitches.update({ notifications: 'granted' })
+      }
     },
     showNow: async (notification) => systemOutput.update({ notification }),
   },

@@ -54,8 +54,9 @@ function FileContent({ file }: { file: File }): ReactNode {
     if (/\.(pdf|csv)$/.test(file.name)) void file.text().then(setContent)
   }, [file])
 
-  if (!file.name.endsWith('.pdf'))
+  if (!file.name.endsWith('.pdf')) {
     return <pre className="file-text">{content.slice(0, CSV_PREVIEW_LENGTH)}</pre>
+  }
   const zoom = Math.min(1, window.innerWidth / A4_WIDTH_PX)
   return content !== '' && <iframe title={file.name} sandbox="" srcDoc={content} style={{ zoom }} />
 }

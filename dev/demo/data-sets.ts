@@ -52,8 +52,9 @@ export async function loadDataSet(platform: Platform, { seed, pin }: DataSet): P
   const database = await openAppDatabase(platform)
   await database.write(async (transaction) => {
     await seedBooks(transaction, seed(toLocalDate(now)), now)
-    if (pin)
+    if (pin) {
       await updateLockState(transaction, await createPinCredentials(platform.cryptography, pin))
+    }
   })
   await database.close()
 }

@@ -102,13 +102,14 @@ export async function seedBook(
   await importEntries(transaction, { bookId, entries, reportProgress: ignoreProgress }, now)
   for (const { id: categoryId, name } of await listCategories(transaction, bookId)) {
     const limitMinor = budgets[name]
-    if (limitMinor)
+    if (limitMinor) {
       await setBudgetLimit(transaction, {
         bookId,
         categoryId,
         month: getMonth(toLocalDate(now)),
         limitMinor,
       })
+    }
   }
   for (const due of dues) await seedDue(transaction, bookId, due, now)
   for (const invoice of invoices) await seedInvoice(transaction, bookId, invoice, now)

@@ -91,8 +91,9 @@ async function runCrashTest(killCount: number, seed: number): Promise<void> {
   const { steps } = await runWriter({})
   // Reopening completes an interrupted migration, so the start has the same state as step 1.
   const expectedStates: string[] = []
-  for (const stepIndex of steps.keys())
+  for (const stepIndex of steps.keys()) {
     expectedStates.push((await runWriter({ lastStepIndex: stepIndex })).state)
+  }
 
   const random = createRandom(seed)
   const killCountsByStep: Record<string, number> = {}

@@ -38,8 +38,9 @@ export function createEncryptedStorage(
     const storedKey = await withErrorCode('keyStoreFailed', keyStore.readKey())
     if (file.exists()) {
       // Android also returns null when its Keystore has lost the key, so this is no first launch.
-      if (storedKey === null)
+      if (storedKey === null) {
         throw new AppError('keyMissing', 'The database file has no stored key')
+      }
       return storedKey
     }
     // An iOS keychain item can outlive an uninstall, so a key without a file is replaced.

@@ -78,8 +78,9 @@ function appendOperator(expression: string, operator: string): string {
 function appendDigit(expression: string, digitOrPoint: string): string {
   const operand = expression.split(OPERATOR_PATTERN).at(-1) ?? ''
   if (operand.length >= MAX_OPERAND_LENGTH) return expression
-  if (digitOrPoint !== '.')
+  if (digitOrPoint !== '.') {
     return (operand === '0' ? expression.slice(0, -1) : expression) + digitOrPoint
+  }
   if (operand.includes('.')) return expression
   return expression + (operand === '' ? '0.' : '.')
 }

@@ -66,8 +66,9 @@ it('leads from an unknown route to the Day Book', async () => {
 describe('when the database does not open', () => {
   async function launchWithFailures(...errorCodes: string[]) {
     const app = await createOnboardedApp()
-    for (const code of errorCodes)
+    for (const code of errorCodes) {
       app.platform.databaseStorage.connect.mockRejectedValueOnce(new AppError(code, ''))
+    }
     await app.launch()
   }
 

@@ -31,8 +31,9 @@ function createMemoryStorage(device) {
       const connection = await opening
       return {
         async execute(statement, parameters) {
-          if (device.isDiskFull && statement === 'COMMIT')
+          if (device.isDiskFull && statement === 'COMMIT') {
             throw new Error('database or disk is full')
+          }
           return connection.execute(statement, parameters)
         },
         close: async () => undefined,

@@ -80,10 +80,11 @@ export async function createOnboardedApp({ hasTrial = true, pin = '' } = {}) {
     database: await openDatabase(await app.platform.databaseStorage.connect()),
   })
   if (hasTrial) await book.runCommand(updateProState, { trialStartedAt: NOW.toISOString() })
-  if (pin)
+  if (pin) {
     await book.runCommand(
       updateLockState,
       await createPinCredentials(app.platform.cryptography, pin),
     )
+  }
   return { ...app, book }
 }

@@ -100,8 +100,9 @@ export function useForm<Draft extends object, Values, Arguments extends unknown[
   const submission = useAction(async (...submitArguments: Arguments) => {
     const result = validateDraft(schema, draft)
     showErrors(result.isValid ? {} : result.errors)
-    if (result.isValid)
+    if (result.isValid) {
       await onSubmit(result.values, { draft, resetDraft, showErrors }, ...submitArguments)
+    }
   })
 
   const hasChanges = JSON.stringify(draft) !== JSON.stringify(savedDraft)

@@ -23,8 +23,9 @@ export interface TextProps extends NativeTextProps {
 const DEVANAGARI_PATTERN = /[\u0900-\u097F]/
 
 function getLineHeight(fontSize: number, content: ReactNode): number {
-  if (typeof content === 'string' && DEVANAGARI_PATTERN.test(content))
+  if (typeof content === 'string' && DEVANAGARI_PATTERN.test(content)) {
     return Math.round(fontSize * 1.55)
+  }
   return Math.round(fontSize * (fontSize > TYPE_SCALE.title.fontSize ? 1.25 : 1.38))
 }
 

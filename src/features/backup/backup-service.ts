@@ -46,8 +46,9 @@ async function readBackup<Result>(
       throw new AppError('backupDamaged', 'PRAGMA quick_check reported a fault')
     }
     // Every backup has a book, so a file without one was never completed.
-    if ((await backup.read(listBooks)).length === 0)
+    if ((await backup.read(listBooks)).length === 0) {
       throw new AppError('backupDamaged', 'The backup has no book')
+    }
     return await backup.read(read)
   } finally {
     await backup.close()

@@ -36,8 +36,9 @@ async function chooseInvoicePrefix(reader: Reader, bookId: string, name: string)
       .replace(/[^A-Z]/g, '')
       .slice(0, 3) || FIRST_INVOICE_PREFIX
   let prefix = stem
-  for (let suffix = 2; await isInvoicePrefixTaken(reader, bookId, prefix); suffix++)
+  for (let suffix = 2; await isInvoicePrefixTaken(reader, bookId, prefix); suffix++) {
     prefix = `${stem}${suffix}`
+  }
   return prefix
 }
 

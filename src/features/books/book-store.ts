@@ -43,8 +43,9 @@ export async function hasRecords(reader: Reader, bookId: string): Promise<boolea
         .where(eq(table.bookId, bookId))
         .limit(1)
         .get()
-    )
+    ) {
       return true
+    }
   }
   return false
 }

@@ -13,8 +13,9 @@ interface DueInput {
 
 async function getEditableDue(reader: Reader, dueId: string): Promise<Due> {
   const due = await getDue(reader, dueId)
-  if (due.invoiceId !== null)
+  if (due.invoiceId !== null) {
     throw new AppError('dueFollowsInvoice', `Due ${dueId} belongs to invoice ${due.invoiceId}`)
+  }
   return due
 }
 

@@ -25,8 +25,9 @@ async function listNotes(options = {}) {
 
 describe('search', () => {
   beforeEach(async () => {
-    for (const note of ['50% off', '500 off', 'a_b', 'दाल चावल', 'Café', 'cafe'])
+    for (const note of ['50% off', '500 off', 'a_b', 'दाल चावल', 'Café', 'cafe']) {
       await book.addEntry({ note })
+    }
     await book.addEntry({ note: 'January', category: 'Rent', tags: ['UPI'] })
   })
 
@@ -87,8 +88,9 @@ describe('filters', () => {
 
 describe('a day that spans two pages', () => {
   beforeEach(async () => {
-    for (let index = 0; index < 60; index++)
+    for (let index = 0; index < 60; index++) {
       await book.addEntry({ amountMinor: 10_00, note: String(index) })
+    }
   })
 
   it('has the totals of the whole day on its first page', async () => {

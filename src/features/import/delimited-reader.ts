@@ -52,8 +52,9 @@ function parseRows(
       chunkSize: CHUNK_LENGTH,
       chunk(result: Papa.ParseResult<string[]>, parser: Papa.Parser) {
         parser.pause()
-        if (hasMergedRows(result))
+        if (hasMergedRows(result)) {
           return reject(new AppError('importUnclosedQuote', 'A quoted cell is not closed'))
+        }
         chunks.push(result.data)
         reportProgress(Math.min(1, (chunks.length * CHUNK_LENGTH) / text.length))
           .then(() => parser.resume())

@@ -144,12 +144,13 @@ export async function parseEntryFile(
     for (const { rowNumber, cells } of batch) {
       const result = parseRow(cells)
       if (typeof result !== 'string') parsedFile.entries.push(result)
-      else
+      else {
         parsedFile.skippedRows.push({
           rowNumber,
           reason: result,
           excerpt: truncateText(cells.join(' ').replace(/\s+/g, ' ').trim(), EXCERPT_LENGTH),
         })
+      }
     }
   })
   return parsedFile

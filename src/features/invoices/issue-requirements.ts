@@ -48,8 +48,9 @@ function findClientProblem(
     !isBusinessSupply(invoice.seller, client) &&
     !isExport(invoice) &&
     subtotalPaise < CLIENT_ADDRESS_THRESHOLD_PAISE
-  )
+  ) {
     return null
+  }
 
   const errors: FieldErrors<InvoiceClient> = {}
   if (client.clientAddress === '') errors.clientAddress = 'addressRequired'

@@ -30,8 +30,9 @@ export function useIssueFlow(
 
   async function commitInDateOrder(content: InvoiceContent): Promise<void> {
     const previousDate = await database.read((reader) => findLatestIssueDate(reader, bookId))
-    if (document.status !== 'draft' || previousDate === null || content.date >= previousDate)
+    if (document.status !== 'draft' || previousDate === null || content.date >= previousDate) {
       return commit(content)
+    }
     openSheet(
       <ConfirmSheet
         title={t('invoices.earlierDateTitle')}

@@ -35,8 +35,9 @@ export function createBillingService(
 
   async function activateSubscription(request: Promise<SubscriptionResult>): Promise<void> {
     const result = await getStoreResult(request)
-    if (result !== 'active')
+    if (result !== 'active') {
       throw new AppError(FAILURE_CODES[result], `The store answered ${result}`)
+    }
     await setProActive(true)
   }
 
@@ -52,8 +53,9 @@ export function createBillingService(
     startTrial: () =>
       write(async (transaction, now) => {
         const { trialStartedAt } = await getProState(transaction)
-        if (trialStartedAt !== null)
+        if (trialStartedAt !== null) {
           throw new AppError('trialUsed', `trialStartedAt is already ${trialStartedAt}`)
+        }
         await updateProState(transaction, { trialStartedAt: now.toISOString() })
       }),
 

@@ -79,8 +79,9 @@ describe('expoTemporaryFiles', () => {
 
   it('deletes exports, printed files and picked copies, and nothing else', () => {
     expoTemporaryFiles.createUri('entries.csv')
-    for (const path of ['Print/1.pdf', 'DocumentPicker/2.csv', 'font.ttf'])
+    for (const path of ['Print/1.pdf', 'DocumentPicker/2.csv', 'font.ttf']) {
       existingUris.add(`file:///cache/${path}`)
+    }
     expoTemporaryFiles.deleteAll()
     expect([...existingUris]).toEqual(['file:///cache/font.ttf'])
   })

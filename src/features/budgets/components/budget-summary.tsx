@@ -33,8 +33,9 @@ export function BudgetHeader({ budgetMonth }: { budgetMonth: BudgetMonth | undef
   function getCaption(): string {
     if (!budgetMonth) return ' '
     if (budgets.length === 0) return t('budgets.noneSet')
-    if (budgetMonth.month !== getMonth(today) || remainingMinor <= 0)
+    if (budgetMonth.month !== getMonth(today) || remainingMinor <= 0) {
       return t('budgets.count', { count: budgets.length })
+    }
     const { amountMinor, dayCount } = getDailyAllowance(
       remainingMinor,
       today,

@@ -15,7 +15,8 @@ export function DueBadge({ due }: { due: Due }): ReactNode {
   if (due.outstandingMinor === 0) return <Badge tone="success" label={t('dues.statuses.settled')} />
   if (dayCount < 0) return <Badge tone="error" label={t('dues.daysLate', { count: -dayCount })} />
   if (dayCount === 0) return <Badge tone="warning" label={t('dues.dueToday')} />
-  if (dayCount <= DUE_SOON_DAY_COUNT)
+  if (dayCount <= DUE_SOON_DAY_COUNT) {
     return <Badge tone="warning" label={t('dues.dueInDays', { count: dayCount })} />
+  }
   return <Badge tone="info" label={t('dues.statuses.open')} />
 }

@@ -67,7 +67,7 @@ export function ImportScreen(): ReactNode {
     setPreview({ fileName: file.name, entries, skippedRows, plan })
   })
 
-  if (preview)
+  if (preview) {
     return (
       <ImportPreviewScreen
         preview={preview}
@@ -75,6 +75,7 @@ export function ImportScreen(): ReactNode {
         onImported={() => router.dismissTo('/')}
       />
     )
+  }
   return (
     <StackScreen
       title={t('import.title')}

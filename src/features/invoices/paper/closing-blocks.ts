@@ -108,8 +108,9 @@ function renderPaymentCode({
   currency,
 }: PricedDocument): Html | null {
   const amountPaise = totals.totalMinor - paidMinor
-  if (seller.upiId === '' || currency !== 'INR' || status === 'cancelled' || amountPaise === 0)
+  if (seller.upiId === '' || currency !== 'INR' || status === 'cancelled' || amountPaise === 0) {
     return null
+  }
   return renderQrCode(
     createUpiUrl({ upiId: seller.upiId, payeeName: seller.name, amountPaise, note: number }),
     QR_CODE_SIZE,

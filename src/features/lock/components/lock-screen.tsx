@@ -101,8 +101,9 @@ function AttemptStatus({
   const { t } = useTranslation()
   const { lockUntil, failedTries } = useLockState()
   if (isPending) return <Text color="onHeaderSecondary">{t('lock.checking')}</Text>
-  if (lockUntil !== null)
+  if (lockUntil !== null) {
     return <LockoutCountdown lockUntil={lockUntil} color="onHeaderError" align="center" />
+  }
   if (errorCode === null && failedTries === 0) return null
   return (
     <Text role="alert" aria-live="assertive" color="onHeaderError" align="center">

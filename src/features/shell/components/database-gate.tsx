@@ -52,7 +52,7 @@ export function DatabaseGate({ children }: PropsWithChildren): ReactNode {
     }
   }, [state, platform, reopenDatabase, showFailure])
 
-  if (state.status === 'failed')
+  if (state.status === 'failed') {
     return (
       <RecoveryScreen
         errorCode={state.errorCode}
@@ -60,6 +60,7 @@ export function DatabaseGate({ children }: PropsWithChildren): ReactNode {
         onRetry={reopenDatabase}
       />
     )
+  }
   if (!session) return null
   return (
     <DatabaseContext value={session}>

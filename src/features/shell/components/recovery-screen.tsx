@@ -57,10 +57,11 @@ function RecoveryOptions({ errorCode, hasRetried, onRetry }: RecoveryScreenProps
     )
   }
 
-  if (isRestoring)
+  if (isRestoring) {
     return (
       <RestoreFlow replacesData write={writeToNewDatabase} onRestored={onRetry} onBack={onRetry} />
     )
+  }
   return (
     <MessageScreen
       icon="key-outline"
