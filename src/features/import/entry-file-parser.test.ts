@@ -149,7 +149,7 @@ describe('skipped rows', () => {
 })
 
 it.each([
-  ['an empty file', Buffer.alloc(0), 'importNoHeader'],
+  ['an empty file', Buffer.alloc(0), 'importEmpty'],
   ['a file without a header', Buffer.from('03/04/2026,Tea,20'), 'importNoHeader'],
   ['a PDF', Buffer.from('%PDF-1.7'), 'importPdf'],
   ['a binary workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'importBinaryExcel'],

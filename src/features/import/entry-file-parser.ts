@@ -108,6 +108,7 @@ export async function parseEntryFile(
   minorUnitDigits: number,
   { book, reportProgress = ignoreProgress }: ParseOptions = {},
 ): Promise<ParsedFile> {
+  if (bytes.length === 0) throw new AppError('importEmpty', 'bytes must not be empty')
   checkFileSize(bytes.length)
   const table = await readTable(bytes, scaleProgress(reportProgress, 0, 0.3))
   if (!table) throw new AppError('importNoHeader', 'No row names a date and an amount column')
