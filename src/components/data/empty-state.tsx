@@ -31,9 +31,10 @@ export function EmptyState({
 }: EmptyStateProps): ReactNode {
   const { colors } = useTheme()
   const { background, foreground } = TONES[tone]
-  const iconSize = useIsShortScreen() ? 28 : 44
+  const isShortScreen = useIsShortScreen()
+  const iconSize = isShortScreen ? 24 : 44
   return (
-    <Column gap="lg" style={styles.container}>
+    <Column gap={isShortScreen ? 'md' : 'lg'} style={styles.container}>
       <Circle size={iconSize * 3} color={`${colors[background]}73`}>
         <Circle size={iconSize * 2.25} color={colors[background]}>
           <Icon name={icon} size={iconSize} color={foreground} />

@@ -62,7 +62,7 @@ export function ClientSheet({
       />
       <TextField
         label={t('invoices.clientAddress')}
-        placeholder={isBusinessSupply(seller, form.draft) ? t('invoices.neededToIssue') : undefined}
+        placeholder={isBusinessSupply(seller, form.draft) ? t('common.required') : undefined}
         multiline
         maxLength={MAX_ADDRESS_LENGTH}
         {...form.getFieldProps('clientAddress')}

@@ -113,9 +113,7 @@ export function LineSheet({
       <FieldPair>
         <TextField
           label={t('invoices.hsnCode')}
-          placeholder={t(
-            isBusinessSupply(seller, client) ? 'invoices.neededToIssue' : 'common.optional',
-          )}
+          placeholder={t(isBusinessSupply(seller, client) ? 'common.required' : 'common.optional')}
           inputMode="numeric"
           maxLength={8}
           {...form.getFieldProps('hsnCode')}
