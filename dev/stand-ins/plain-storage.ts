@@ -27,8 +27,9 @@ export function createPlainStorage(): DatabaseStorage {
 
   return {
     async connect() {
-      if (devSwitches.get().database === 'key missing')
+      if (devSwitches.get().database === 'key missing') {
         throw new AppError('keyMissing', 'Simulated missing key')
+      }
       const connection = await getConnection()
       return {
         execute: (statement, parameters) =>
