@@ -18,7 +18,10 @@ export interface RowAmount {
 }
 
 /** An amount with the direction that its column or the type column gives, if any. */
-type ColumnAmount = AmountCell & { columnType: EntryType | null }
+interface ColumnAmount {
+  cell: AmountCell
+  columnType: EntryType | null
+}
 
 const TYPE_PATTERNS = [
   [
@@ -43,8 +46,8 @@ function readDebitAndCredit(
   if (!debit || !credit) return 'amountInvalid'
   if (debit.amountMinor > 0 && credit.amountMinor > 0) return 'typeUnclear'
   return debit.amountMinor > 0
-    ? { ...debit, columnType: 'expense' }
-    : { ...credit, columnType: 'income' }
+    ? { cell: debit, columnType: 'expense' }
+    : { cell: credit, columnType: 'income' }
 }
 
 function readSingleAmount(
@@ -54,9 +57,8 @@ function readSingleAmount(
 ): ColumnAmount | SkipReason {
   const columnType = parseTypeCell(getCell(cells, header, 'type')) ?? null
   if (columnType === 'transfer') return 'transfer'
-  const amount = parseAmountCell(getCell(cells, header, 'amount'), format)
-  if (!amount) return 'amountInvalid'
-  return { ...amount, columnType }
+  const cell = parseAmountCell(getCell(cells, header, 'amount'), format)
+  return cell ? { cell, columnType } : 'amountInvalid'
 }
 
 /** In a file that marks only one direction, an unmarked amount has the other. Otherwise it has none. */
@@ -67,7 +69,7 @@ function inferUnmarkedType(markedTypes: Set<EntryType>): EntryType | null {
 
 /**
  * Learns the file's conventions from all of its dated `rows`, and returns a function that reads one
- * row: from debit and credit columns, an amount with a type column, or one signed amount.
+ * of them: from debit and credit columns, an amount with a type column, or one signed amount.
  */
 export async function createAmountReader(
   rows: string[][],
@@ -84,12 +86,15 @@ export async function createAmountReader(
   const format = { minorUnitDigits, hasDecimalComma: usesDecimalComma(amountTexts) }
   const readColumns = hasDebitAndCredit(header) ? readDebitAndCredit : readSingleAmount
 
+  const amountsByRow = new Map<string[], ColumnAmount | SkipReason>()
   const markedTypes = new Set<EntryType>()
   const unsignedColumnTypes = new Set<EntryType>()
   await processInBatches(rows, reportProgress, (batch) => {
-    for (const amount of batch.map((cells) => readColumns(cells, header, format))) {
-      if (typeof amount === 'string' || amount.amountMinor === 0) continue
-      if (amount.markedType) markedTypes.add(amount.markedType)
+    for (const cells of batch) {
+      const amount = readColumns(cells, header, format)
+      amountsByRow.set(cells, amount)
+      if (typeof amount === 'string' || amount.cell.amountMinor === 0) continue
+      if (amount.cell.markedType) markedTypes.add(amount.cell.markedType)
       else if (amount.columnType) unsignedColumnTypes.add(amount.columnType)
     }
   })
@@ -98,11 +103,11 @@ export async function createAmountReader(
   const unmarkedType = hasUnsignedExpenses ? null : inferUnmarkedType(markedTypes)
 
   return (cells) => {
-    const amount = readColumns(cells, header, format)
+    const amount = amountsByRow.get(cells) ?? 'dateMissing'
     if (typeof amount === 'string') return amount
-    const { amountMinor, currency, columnType, markedType } = amount
+    const { amountMinor, currency, markedType } = amount.cell
     if (amountMinor === 0) return 'amountMissing'
-    const type = columnType ?? markedType ?? unmarkedType
+    const type = amount.columnType ?? markedType ?? unmarkedType
     const isContradictory =
       markedType !== null && (markedType !== type || (type === 'expense' && hasUnsignedExpenses))
     return type === null || isContradictory ? 'typeUnclear' : { type, amountMinor, currency }
