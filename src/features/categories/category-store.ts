@@ -9,9 +9,15 @@ import type { Language } from '@/lib/language'
 
 import { getCategoryName } from './category-name'
 
-const selectCategories = prepareColumnarQuery(
-  getTableColumns(categories),
-  sql`from ${categories} where ${eq(categories.bookId, sql.placeholder('bookId'))} order by rowid`,
+const fromBookCategories = sql`from ${categories}
+  where ${eq(categories.bookId, sql.placeholder('bookId'))}
+  order by rowid`
+
+const selectCategories = prepareColumnarQuery(getTableColumns(categories), fromBookCategories)
+
+const selectCategoryNames = prepareColumnarQuery(
+  { id: categories.id, name: categories.name, defaultKey: categories.defaultKey },
+  fromBookCategories,
 )
 
 const selectEntryCounts = prepareQuery((reader) =>
@@ -35,7 +41,7 @@ export async function getCategoryNames(
   bookId: string,
   language: Language,
 ): Promise<Map<string, string>> {
-  const rows = await listCategories(reader, bookId)
+  const rows = await selectCategoryNames(reader, { bookId })
   return new Map(rows.map((row) => [row.id, getCategoryName(row, language)]))
 }
 
