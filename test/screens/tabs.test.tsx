@@ -58,6 +58,13 @@ it('preloads nothing while the entry form is open', async () => {
   expect(screen.queryByText('Net trend', INCLUDE_HIDDEN)).toBeNull()
 })
 
+it('preloads nothing while a query is running', async () => {
+  app.platform.preferences.getItem = () => new Promise(() => undefined)
+  await launchAndPreload()
+
+  expect(screen.queryByText('Net trend', INCLUDE_HIDDEN)).toBeNull()
+})
+
 it('shows a later entry in a preloaded tab', async () => {
   await launchAndPreload()
   await addExpense('50')

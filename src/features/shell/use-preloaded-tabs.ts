@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query'
 import { useFocusEffect } from 'expo-router'
 import { startTransition, useCallback, useState } from 'react'
 
@@ -10,10 +11,11 @@ const NO_ROUTE_NAMES: string[] = []
 
 /**
  * Returns a growing prefix of `routeNames`, which starts again for each book. It does not grow
- * while another screen covers the tabs, so that typing in a form is never delayed.
+ * while a query runs or another screen covers the tabs, so that the user's own work comes first.
  */
 export function usePreloadedTabs(routeNames: string[]): string[] {
   const { id: bookId } = useActiveBook()
+  const queryClient = useQueryClient()
   const [progress, setProgress] = useState({ bookId, preloadedNames: NO_ROUTE_NAMES })
   const preloadedNames = progress.bookId === bookId ? progress.preloadedNames : NO_ROUTE_NAMES
 
@@ -24,10 +26,11 @@ export function usePreloadedTabs(routeNames: string[]): string[] {
         bookId,
         preloadedNames: routeNames.slice(0, preloadedNames.length + 1),
       }
-      const preloadNextTab = (): void => startTransition(() => setProgress(nextProgress))
-      const timeout = setTimeout(preloadNextTab, PRELOAD_INTERVAL_MS)
-      return () => clearTimeout(timeout)
-    }, [bookId, preloadedNames, routeNames]),
+      const interval = setInterval(() => {
+        if (queryClient.isFetching() === 0) startTransition(() => setProgress(nextProgress))
+      }, PRELOAD_INTERVAL_MS)
+      return () => clearInterval(interval)
+    }, [bookId, preloadedNames, routeNames, queryClient]),
   )
   return preloadedNames
 }
