@@ -1,4 +1,4 @@
-// Each test starts empty, restarts the app on every working day of January and checks the outcome.
+// Each test starts empty, restarts the app on each day of use in January and checks the outcome.
 import { expect } from '@playwright/test'
 
 import { type AppDriver, test } from '../app-driver'
