@@ -5,6 +5,7 @@ import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { renderRouter } from 'expo-router/testing-library'
 import { AppState } from 'react-native'
+import initSqlJs from 'sql.js'
 
 import { openDatabase } from '@/db/database'
 import { updateLockState } from '@/features/lock/lock-store'
@@ -33,6 +34,8 @@ export function createTestApp() {
     device,
     platform,
     async launch(route = '/', { deepLink = '/' } = {}) {
+      // WebAssembly compiles in real time, which the fake timers of `renderRouter` would outrun.
+      await initSqlJs()
       renderRouter('src/app', { initialUrl: deepLink, wrapper: PlatformProvider })
       await advanceTimers()
       if (route !== '/') act(() => router.navigate(route))
