@@ -36,16 +36,13 @@ export function listBooks(reader: Reader): Promise<BookSummary[]> {
 /** True when the book holds any amount, whose meaning a change of currency would alter. */
 export async function hasRecords(reader: Reader, bookId: string): Promise<boolean> {
   for (const table of [entries, budgets, dues, invoices]) {
-    if (
-      await reader
-        .select({ id: table.id })
-        .from(table)
-        .where(eq(table.bookId, bookId))
-        .limit(1)
-        .get()
-    ) {
-      return true
-    }
+    const row = await reader
+      .select({ id: table.id })
+      .from(table)
+      .where(eq(table.bookId, bookId))
+      .limit(1)
+      .get()
+    if (row) return true
   }
   return false
 }

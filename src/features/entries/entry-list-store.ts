@@ -68,9 +68,8 @@ export function createEntryReader<Columns extends Record<string, SQLiteColumn>>(
         ? { date: values.startDate, sequence: 0 }
         : { date: values.endDate, sequence: Number.MAX_SAFE_INTEGER }
     const { date: cursorDate, sequence: cursorSequence } = cursor ?? rangeStart
-    return queries[direction](reader, { ...values, cursorDate, cursorSequence, limit }) as Promise<
-      Row[]
-    >
+    const placeholderValues = { ...values, cursorDate, cursorSequence, limit }
+    return queries[direction](reader, placeholderValues) as Promise<Row[]>
   }
 
   return {

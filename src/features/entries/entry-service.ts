@@ -20,6 +20,8 @@ export async function saveEntry(
   const { bookId, entryId = createId(), values } = input
   if (input.entryId === undefined) {
     await insertEntries(transaction, bookId, [{ ...values, id: entryId }], now)
-  } else await updateEntry(transaction, entryId, values, now)
+  } else {
+    await updateEntry(transaction, entryId, values, now)
+  }
   return { entryId, budgetAlerts: await claimBudgetAlerts(transaction, bookId, [values], now) }
 }

@@ -144,8 +144,9 @@ export async function parseEntryFile(
   await processInBatches(rows, scaleProgress(reportProgress, 0.6, 1), (batch) => {
     for (const { rowNumber, cells } of batch) {
       const result = parseRow(cells)
-      if (typeof result !== 'string') parsedFile.entries.push(result)
-      else {
+      if (typeof result !== 'string') {
+        parsedFile.entries.push(result)
+      } else {
         parsedFile.skippedRows.push({
           rowNumber,
           reason: result,

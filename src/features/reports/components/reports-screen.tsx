@@ -54,7 +54,6 @@ export function ReportsScreen(): ReactNode {
             },
           ]}
         />
-
         <QueryView query={reportQuery}>{(report) => <ReportCards report={report} />}</QueryView>
       </TabScrollView>
     </BookTabScreen>
