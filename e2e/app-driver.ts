@@ -11,7 +11,11 @@ export class AppDriver {
   /** Ignores the tabs and screens that are drawn behind the current one. */
   getText(text: string | RegExp): Locator {
     const exposedElements = this.page.locator(':not([aria-hidden="true"] *)')
-    return this.page.getByText(text, { exact: true }).and(exposedElements).first()
+    return this.page
+      .getByText(text, { exact: true })
+      .and(exposedElements)
+      .filter({ visible: true })
+      .first()
   }
 
   pressButton(name: string | RegExp) {

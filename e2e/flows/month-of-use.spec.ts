@@ -8,7 +8,7 @@ import {
   createFirstBook,
   openMoreScreen,
   recordPayment,
-  restartOn,
+  restartAppOnDate,
   startFirstInvoice,
 } from './user-actions'
 
@@ -16,8 +16,8 @@ test.describe.configure({ timeout: 600_000 })
 
 const JANUARY_DAYS = Array.from({ length: 31 }, (_, index) => index + 1)
 
-function restartOnDay(app: AppDriver, day: number) {
-  return restartOn(app, `2027-01-${String(day).padStart(2, '0')}`)
+function restartAppOnDay(app: AppDriver, day: number) {
+  return restartAppOnDate(app, `2027-01-${String(day).padStart(2, '0')}`)
 }
 
 async function exportLastMonth(app: AppDriver, format: RegExp): Promise<string[]> {
@@ -29,7 +29,7 @@ async function exportLastMonth(app: AppDriver, format: RegExp): Promise<string[]
 }
 
 test('a household ends the month with the overspend of what it typed', async ({ app }) => {
-  await restartOnDay(app, 1)
+  await restartAppOnDay(app, 1)
   await createFirstBook(app, 'Home')
   await addIncome(app, 60_000, 'Salary')
   await addExpense(app, 15_000, 'Rent')
@@ -46,11 +46,11 @@ test('a household ends the month with the overspend of what it typed', async ({ 
   }
 
   for (const day of JANUARY_DAYS) {
-    await restartOnDay(app, day)
+    await restartAppOnDay(app, day)
     await addExpense(app, 110, 'Food')
     if (day % 7 === 0) await addExpense(app, 1450, 'Groceries')
   }
-  await restartOn(app, '2027-02-01')
+  await restartAppOnDate(app, '2027-02-01')
   await app.openTab('Budgets')
   await app.pressButton('Previous month')
 
@@ -71,11 +71,11 @@ test('a shopkeeper ends the month with the cash of sales, purchases and payments
     await app.pressButton('Back')
   }
 
-  await restartOnDay(app, 1)
+  await restartAppOnDay(app, 1)
   await createFirstBook(app, 'Shop')
   await addDue('I owe', 'Grain Wholesaler', '18,000')
   for (const day of JANUARY_DAYS) {
-    await restartOnDay(app, day)
+    await restartAppOnDay(app, day)
     await addIncome(app, 4000 + day, 'Sales')
     if (day % 5 === 0) await addExpense(app, 12_000, 'Purchases')
     if (day % 4 === 0) await addDue('Owed to me', 'Tea Stall', '250')
@@ -85,13 +85,13 @@ test('a shopkeeper ends the month with the cash of sales, purchases and payments
   await app.pressButton('Take a payment')
   await app.fillField('Amount', '1,100')
   await recordPayment(app)
-  await restartOn(app, '2027-02-01')
+  await restartAppOnDate(app, '2027-02-01')
   await openMoreScreen(app, 'Dues')
   await app.chooseOption('I owe')
   await app.pressButton(/^Grain Wholesaler/)
   await app.pressButton('Make a payment')
   await recordPayment(app)
-  await restartOn(app, '2027-02-01')
+  await restartAppOnDate(app, '2027-02-01')
 
   // 31 × 4,000 + (1 + … + 31) − 6 × 12,000 + 1,100 − 18,000
   await expect(app.getText('₹35,596.00')).toBeVisible()
@@ -99,7 +99,7 @@ test('a shopkeeper ends the month with the cash of sales, purchases and payments
 
 test('a freelancer ends the month with every numbered invoice in the register', async ({ app }) => {
   async function openInvoice(day: number, number: string) {
-    await restartOnDay(app, day)
+    await restartAppOnDay(app, day)
     await app.openTab('Invoices')
     await app.pressButton(new RegExp(number))
   }
@@ -112,7 +112,7 @@ test('a freelancer ends the month with every numbered invoice in the register', 
     await app.pressButton(label)
   }
 
-  await restartOnDay(app, 4)
+  await restartAppOnDay(app, 4)
   await createFirstBook(app, 'Studio')
   await startFirstInvoice(app)
   await app.pressButton('Add client')
@@ -152,7 +152,7 @@ test('a freelancer ends the month with every numbered invoice in the register', 
   await chooseAction('Duplicate')
   await app.pressButton('Save')
   await expect(app.getText('Draft saved')).toBeVisible()
-  await restartOn(app, '2027-02-01')
+  await restartAppOnDate(app, '2027-02-01')
 
   const [, ...rows] = await exportLastMonth(app, /^Invoice register/)
 

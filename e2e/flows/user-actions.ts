@@ -9,8 +9,8 @@ export async function createFirstBook(app: AppDriver, name: string) {
   await expect(app.getText('No entries yet')).toBeVisible()
 }
 
-/** Starts the app afresh on the evening of `date`. */
-export async function restartOn(app: AppDriver, date: string) {
+/** Reloads the app with the system time at 19:00 IST on `date`. */
+export async function restartAppOnDate(app: AppDriver, date: string) {
   await app.page.clock.setSystemTime(`${date}T19:00:00+05:30`)
   await app.page.goto('/')
 }

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test'
 
 import { test } from '../app-driver'
-import { addExpense, createFirstBook, startFirstInvoice } from './user-actions'
+import { addExpense, createFirstBook, openMoreScreen, startFirstInvoice } from './user-actions'
 
 test('an entry is still there after a restart', async ({ app, page }) => {
   await createFirstBook(app, 'Home')
@@ -40,8 +40,7 @@ test('a household carries its budgets into the next month', async ({ app }) => {
 
 test('a shopkeeper takes a part payment against three credits', async ({ app }) => {
   await createFirstBook(app, 'Shop')
-  await app.openTab('More')
-  await app.pressButton(/^Dues/)
+  await openMoreScreen(app, 'Dues')
   for (const amount of ['240', '610', '150']) {
     await app.pressButton('Add due')
     await app.fillField('Name', 'Tea Stall')
@@ -87,8 +86,7 @@ test('a freelancer issues an inter-state invoice and shares its PDF', async ({ a
 
 test('an exported CSV adds nothing when imported into its own book', async ({ app }) => {
   await app.loadDataSet()
-  await app.openTab('More')
-  await app.pressButton(/^Export/)
+  await openMoreScreen(app, 'Export')
   await app.chooseOption('All dates')
   await app.chooseOption(/^CSV/)
   await app.pressButton('Export and share')
